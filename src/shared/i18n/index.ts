@@ -1,0 +1,5 @@
+export * from './formats';
+export * from './languages';
+export * from './refusal';
+export * from './translator';
+export * from './wording';

@@ -1,0 +1,15 @@
+export const LANGUAGES = ['en', 'hi', 'te', 'fr', 'es'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Each in its own script, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  hi: 'हिन्दी',
+  te: 'తెలుగు',
+  fr: 'Français',
+  es: 'Español',
+};
+
+export const isLanguage = (code: string): code is Language =>
+  LANGUAGES.some((language) => language === code);

@@ -1,0 +1,7 @@
+import countryToCurrency from 'country-to-currency';
+
+const currencies: Partial<Record<string, string>> = countryToCurrency;
+
+/** Phones name their currency; a browser names only its country. */
+export const currencyOfCountry = (country: string | null): string | null =>
+  currencies[country ?? ''] ?? null;

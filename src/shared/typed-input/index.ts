@@ -1,0 +1,3 @@
+export * from './digits';
+export * from './read-date';
+export * from './read-number';

@@ -1,0 +1,5 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+
+export function hapticTap(): void {
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}
