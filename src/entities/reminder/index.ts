@@ -1,0 +1,18 @@
+export * from './commands/answer-commands';
+export * from './commands/catch-up';
+export * from './commands/reminder-commands';
+export * from './describe';
+export * from './model';
+export * from './rules/alerts';
+export * from './rules/attention';
+export * from './rules/draft';
+export * from './rules/interval';
+export * from './rules/occurrences';
+export type { Move } from './rules/rescheduling';
+export { createSchedule, editSchedule } from './rules/saving';
+export * from './rules/series';
+export * from './rules/standing';
+export type { ScheduleChange } from './storage/change-schedule';
+export * from './storage/history';
+export * from './storage/tracked-reminders';
+export * from './tables';

@@ -1,0 +1,64 @@
+import { and, between, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Querying } from '@/shared/services/database';
+import {
+  addDays,
+  clockChangesBetween,
+  type DateRange,
+  endOfDay,
+  fixedStamp,
+  offsetAt,
+  startOfDay,
+} from '@/shared/time';
+
+import type { Occurrence } from '../model';
+import { occurrenceOfRecord } from '../rules/occurrences';
+import { IS_FINAL, occurrences } from '../tables';
+
+/** In SQL, the local date on which a record is due. It is exact for records within the range. */
+export function localDueDate({ from, to }: DateRange, zone: string): SQL<string> {
+  const start = startOfDay(from, zone);
+  const { dueAt } = occurrences;
+  const offset = clockChangesBetween(start, endOfDay(to, zone), zone).reduce(
+    (earlier, change) =>
+      sql`iif(${dueAt} >= ${fixedStamp(change.at)}, ${change.offset / 1000}, ${earlier})`,
+    sql`${offsetAt(start, zone) / 1000}`,
+  );
+  return sql<string>`iif(length(${dueAt}) > 16, date(${dueAt}, ${offset} || ' seconds'), substr(${dueAt}, 1, 10))`;
+}
+
+/** In SQL, whether a record is due on a local date of the range. It reads only that part of the index. */
+export function isDueIn({ from, to }: DateRange, zone: string): SQL {
+  const { dueAt } = occurrences;
+  const [start, end] = [fixedStamp(startOfDay(from, zone)), fixedStamp(endOfDay(to, zone))];
+  return sql`${between(dueAt, addDays(from, -1), addDays(to, 2))} and iif(length(${dueAt}) > 16,
+    ${dueAt} >= ${start} and ${dueAt} < ${end},
+    ${dueAt} >= ${from} and ${dueAt} < ${addDays(to, 1)})`;
+}
+
+/** What was done, skipped or written down as missed on those dates. */
+export async function readFinalOccurrences(
+  { sql: database, moment }: Querying,
+  range: DateRange,
+): Promise<Occurrence[]> {
+  const records = await database
+    .select()
+    .from(occurrences)
+    .where(and(isDueIn(range, moment.zone), IS_FINAL));
+  return records.map((record) => occurrenceOfRecord(record, moment));
+}
+
+/** One reminder's records, latest first. */
+export async function readHistory(
+  { sql: database, moment }: Querying,
+  reminderId: string,
+  most: number,
+): Promise<Occurrence[]> {
+  const records = await database
+    .select()
+    .from(occurrences)
+    .where(eq(occurrences.reminderId, reminderId))
+    .orderBy(desc(occurrences.scheduledAt))
+    .limit(most);
+  return records.map((record) => occurrenceOfRecord(record, moment));
+}

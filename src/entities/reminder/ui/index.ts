@@ -1,0 +1,2 @@
+export * from './category-looks';
+export * from './due-line';
