@@ -1,0 +1,2 @@
+export * from './occurrence-row';
+export * from './use-answers';

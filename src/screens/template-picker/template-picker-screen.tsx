@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { LoadingRows, Screen } from '@/shared/ui';
+
+export function TemplatePickerScreen(): ReactElement {
+  return (
+    <Screen title="">
+      <LoadingRows />
+    </Screen>
+  );
+}

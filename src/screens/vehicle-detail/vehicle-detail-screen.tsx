@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { LoadingRows, Screen } from '@/shared/ui';
+
+export function VehicleDetailScreen(): ReactElement {
+  return (
+    <Screen title="">
+      <LoadingRows />
+    </Screen>
+  );
+}

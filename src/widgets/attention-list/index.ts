@@ -1,0 +1,2 @@
+export * from './attention-list';
+export * from './use-attention';

@@ -1,0 +1,2 @@
+// Property tests draw the same cases on every run. Set SEED to explore others.
+require('fast-check').configureGlobal({ seed: Number(process.env.SEED ?? 20270106) });
