@@ -1,11 +1,11 @@
 import type { Device } from '@/shared/runtime';
 import type { KeyValueStorage } from '@/shared/services/key-value';
 import type { Notifier } from '@/shared/services/notifier';
-import { createDeviceNotifier } from '@/shared/services/notifier/device';
 import type { Region } from '@/shared/services/region';
 import { instantOfStamp, type Moment, type Stamp } from '@/shared/time';
 
 import { version } from '../../package.json';
+import { createMemoryNotifier } from './memory-notifier';
 import { type NodeDatabase, openNodeDatabase } from './node-database';
 
 export const INDIA: Region = {
@@ -51,7 +51,7 @@ export function createNodeDevice({
   now,
   zone = 'Asia/Kolkata',
   region = INDIA,
-  notifier = createDeviceNotifier(),
+  notifier,
   sqlite = openNodeDatabase(),
 }: NodeDeviceOptions): NodeDevice {
   const moment = { now: instantOfStamp(now, zone), zone };
@@ -65,7 +65,7 @@ export function createNodeDevice({
     storage: createMemoryStorage(),
     clock: () => ({ ...moment }),
     readRegion: () => region,
-    notifier,
+    notifier: notifier ?? createMemoryNotifier(() => moment),
     appVersion: version,
   };
 }

@@ -1,1 +1,2 @@
+export * from './local-notifier';
 export * from './notifier';
