@@ -1,4 +1,4 @@
-import { asc } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { isOpen, type OccurrenceRecord, type Reminder } from '@/entities/reminder';
 import { groupBy } from '@/shared/collections';
@@ -45,11 +45,14 @@ function lineOf(record: object): string {
   return JSON.stringify(filed);
 }
 
-async function readRecords({ sql }: Querying): Promise<BackupRecords> {
+async function readRecords(querying: Querying): Promise<BackupRecords> {
   const lists: Partial<Record<ListName, object[]>> = {};
   for (const list of LIST_NAMES) {
-    const table = BACKUP_TABLES[list];
-    lists[list] = await sql.select().from(table).orderBy(asc(table.id));
+    // In the order of entry, which is what tells two payments of one day apart.
+    lists[list] = await querying.sql
+      .select()
+      .from(BACKUP_TABLES[list])
+      .orderBy(sql`rowid`);
   }
   return lists as BackupRecords;
 }

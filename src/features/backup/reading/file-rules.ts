@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEBT_DIRECTIONS, DEBT_STATUSES } from '@/entities/debt';
+import { DEBT_DIRECTIONS, DEBT_LIMITS, DEBT_STATUSES } from '@/entities/debt';
 import {
   CATEGORIES,
   FOOD_TIMINGS,
@@ -10,14 +10,15 @@ import {
   REMINDER_LIMITS,
   REMINDER_STATUSES,
 } from '@/entities/reminder';
+import { TENANT_LIMITS } from '@/entities/tenant';
+import { VEHICLE_LIMITS } from '@/entities/vehicle';
 import { settingsSchema } from '@/shared/stores';
 
 import { amount, date, id, instant, month, name, or, phone, stamp, time, whole } from './values';
 
-// No less than any form allows, so that whatever the app holds can be restored.
-const LONGEST_NAME = 200;
-const kilometres = (least = 0): z.ZodInt => whole(least, 99_999_999);
-const freeText = or(z.string().max(REMINDER_LIMITS.notesLength), '');
+// The limits are those of the forms, so whatever the app holds can be restored, and then edited.
+const kilometres = (least = 0): z.ZodInt => whole(least, VEHICLE_LIMITS.km);
+const freeText = (longest: number): z.ZodType<string> => or(z.string().max(longest), '');
 const dosage = z.string().max(REMINDER_LIMITS.dosageLength);
 const setting = settingsSchema.shape;
 
@@ -38,8 +39,8 @@ export const headRule = z.object({ exportedAt: or(instant, null) });
 export const RECORD_RULES = {
   vehicles: z.object({
     id,
-    name: name(LONGEST_NAME),
-    regNumber: or(z.string().max(LONGEST_NAME), ''),
+    name: name(VEHICLE_LIMITS.nameLength),
+    regNumber: freeText(VEHICLE_LIMITS.regNumberLength),
     odometerKm: kilometres(),
     createdAt: or(instant, null),
   }),
@@ -48,14 +49,14 @@ export const RECORD_RULES = {
     vehicleId: id,
     date,
     odometerKm: or(kilometres(), null),
-    type: name(LONGEST_NAME),
+    type: name(VEHICLE_LIMITS.nameLength),
     cost: or(amount, 0),
-    notes: freeText,
+    notes: freeText(VEHICLE_LIMITS.notesLength),
   }),
   distanceServices: z.object({
     id,
     vehicleId: id,
-    name: name(LONGEST_NAME),
+    name: name(VEHICLE_LIMITS.nameLength),
     intervalKm: kilometres(1),
     lastServiceKm: kilometres(),
     warnKm: or(kilometres(), 500),
@@ -63,17 +64,17 @@ export const RECORD_RULES = {
   }),
   tenants: z.object({
     id,
-    name: name(LONGEST_NAME),
+    name: name(TENANT_LIMITS.nameLength),
     phone: or(phone, ''),
     monthlyRent: amount,
     startMonth: month,
     endMonth: or(month, null),
-    dueDay: whole(1, 28),
+    dueDay: whole(1, TENANT_LIMITS.dueDay),
   }),
   rentEntries: z.object({ id, tenantId: id, month, due: amount, paid: or(amount, 0) }),
   debts: z.object({
     id,
-    party: name(LONGEST_NAME),
+    party: name(DEBT_LIMITS.partyLength),
     direction: z.enum(DEBT_DIRECTIONS),
     principal: amount,
     startDate: date,
@@ -82,7 +83,7 @@ export const RECORD_RULES = {
     settledAt: or(instant, null),
     hiddenUntil: or(instant, null),
   }),
-  debtPayments: z.object({ id, debtId: id, date, amount, note: freeText }),
+  debtPayments: z.object({ id, debtId: id, date, amount, note: freeText(DEBT_LIMITS.noteLength) }),
   reminders: z.object({
     id,
     title: name(REMINDER_LIMITS.titleLength),
@@ -96,7 +97,7 @@ export const RECORD_RULES = {
     intervalUnit: or(z.enum(INTERVAL_UNITS), null),
     repeatUntil: or(date, null),
     foodTiming: or(z.enum(FOOD_TIMINGS), null),
-    notes: freeText,
+    notes: freeText(REMINDER_LIMITS.notesLength),
     amount: or(amount, null),
     vehicleId: or(id, null),
     tenantId: or(id, null),

@@ -34,7 +34,8 @@ function timingOf(filed: Filed<'reminders'>, doses: Dose[], zone: string, refuse
   if (intervalUnit === null) return refuse('missing', { field: 'intervalUnit' });
   if (intervalCount === null) return refuse('missing', { field: 'intervalCount' });
   const least = intervalUnit === 'minute' ? REMINDER_LIMITS.fewestMinutes : 1;
-  if (intervalCount < least) refuse('below', { field: 'intervalCount', value: intervalCount, least });
+  if (intervalCount < least)
+    refuse('below', { field: 'intervalCount', value: intervalCount, least });
   if (kind === 'medicine' && countsElapsedTime(filed)) refuse('medicineUnit');
 
   const fit = (stamp: Stamp): Stamp => fitStamp(stamp, filed, zone);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { TENANT_LIMITS } from '@/entities/tenant';
 import {
   addDays,
   DAY,
@@ -73,7 +74,7 @@ export const time = written('time', (text) => {
 });
 export const phone = written('phone', (text) => {
   const digits = text.replace(/^\+|[\s().-]/g, '');
-  return /^(\d{4,17})?$/.test(digits) ? digits : null;
+  return /^\d*$/.test(digits) && digits.length <= TENANT_LIMITS.phoneDigits ? digits : null;
 });
 
 export const name = (longest: number): z.ZodString => z.string().trim().min(1).max(longest);
