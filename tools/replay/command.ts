@@ -1,8 +1,10 @@
 import type { Runtime } from '@/shared/runtime';
+import type { SimulatedPhone } from '~tools/simulation/phone/phone';
 
 /** The opened app, with the backup restored. */
 export interface ReplayScene {
   runtime: Runtime;
+  phone: SimulatedPhone;
 }
 
 /**
