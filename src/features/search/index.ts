@@ -1,0 +1,2 @@
+export { type Findings, findRecords, listReminders } from './find-records';
+export * from './narrowing';
