@@ -19,12 +19,13 @@ export interface Search {
   /** What the field holds, which runs ahead of what was found. */
   typed: string;
   type(text: string): void;
+  hasText: boolean;
   findings: UseQueryResult<Findings>;
   filters: Filters;
   setFilters(filters: Filters): void;
   sort: SortOrder;
   setSort(sort: SortOrder): void;
-  /** Adds the text to the recent searches, if it found anything. */
+  /** Adds the text to the recent searches, unless it found nothing. */
   remember(): void;
 }
 
@@ -59,11 +60,12 @@ export function useSearch(): Search {
   }
 
   function remember(): void {
-    const { data } = findings;
+    const latest = tidyQuery(typed);
     const { recentSearches } = settings.getState();
-    if (!data?.query || data.results.length === 0 || recentSearches[0] === data.text) return;
-    void saveSettings({ recentSearches: withRecentSearch(recentSearches, data.text) });
+    const isFruitless = findings.data?.text === latest && findings.data.results.length === 0;
+    if (latest === '' || isFruitless || recentSearches[0] === latest) return;
+    void saveSettings({ recentSearches: withRecentSearch(recentSearches, latest) });
   }
 
-  return { typed, type, findings, filters, setFilters, sort, setSort, remember };
+  return { typed, type, hasText, findings, filters, setFilters, sort, setSort, remember };
 }
