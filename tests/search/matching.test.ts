@@ -53,6 +53,7 @@ test.each([
   ['పై', 'ప\u0c46\u0c56పు'],
   ['💊', 'Pills 💊'],
   ['pills 🙂', '💊Pills'],
+  ['gym💪time', 'Gym💪time'],
   ['constructor', 'Pay the constructor'],
   ['__proto__', 'Old __proto__'],
   ['pass\u00a0\t\nport', 'Passport'],

@@ -1,4 +1,4 @@
-import { hasDigit, isLetters, wordsOf } from './words';
+import { hasDigit, type Word, wordsOf } from './words';
 
 export const LONGEST_QUERY = 500;
 
@@ -24,18 +24,23 @@ export const tidyQuery = (text: string): string => text.trim().replace(/\s+/g, '
 const areListed = (one: string, other: string): boolean =>
   Math.min(one.length, other.length) >= SHORTEST_LISTED_WORD && !(hasDigit(one) && hasDigit(other));
 
+const isEmoji = (word: string): boolean => !/^[\p{L}\p{N}]/u.test(word);
+
+function areApart(text: string, one: Word, other: Word): boolean {
+  const gap = text.slice(one.to, other.from);
+  if (gap.includes(' ') || isEmoji(one.folded) || isEmoji(other.folded)) return true;
+  return gap !== '' && areListed(one.folded, other.folded);
+}
+
 export function readQuery(typed: string): Query {
   const text = tidyQuery(typed);
-  const all = text.length > LONGEST_QUERY ? [] : wordsOf(text);
-  // An emoji is looked for only where there is nothing else to look for.
-  const spoken = all.filter(({ folded }) => isLetters(folded) || hasDigit(folded));
-  const words = spoken.length > 0 ? spoken : all;
+  const words = text.length > LONGEST_QUERY ? [] : wordsOf(text);
   const terms: string[] = [];
-  words.forEach(({ folded, from }, index) => {
+  words.forEach((word, index) => {
     const before = words[index - 1];
-    const gap = text.slice(before?.to, from);
-    const isApart = !before || gap.includes(' ') || (gap && areListed(before.folded, folded));
-    terms.push(isApart ? folded : terms.pop() + folded);
+    terms.push(!before || areApart(text, before, word) ? word.folded : terms.pop() + word.folded);
   });
-  return { terms, nearSpellings: null };
+  // An emoji is looked for only where there is nothing else to look for.
+  const spoken = terms.filter((term) => !isEmoji(term));
+  return { terms: spoken.length > 0 ? spoken : terms, nearSpellings: null };
 }

@@ -41,7 +41,7 @@ export function SearchField({
   if (isHidden && isFocused) setIsFocused(false);
   if (isHidden) return null;
   return (
-    <View role="search" className={`pl-3.5 ${fieldBoxClasses(undefined, isFocused)}`}>
+    <View className={`pl-3.5 ${fieldBoxClasses(undefined, isFocused)}`}>
       <Icon name="search" size={18} />
       <TextEntry
         ref={input}
