@@ -1,7 +1,9 @@
 import { and, between, desc, eq, type SQL, sql } from 'drizzle-orm';
 
+import { sumBy } from '@/shared/collections';
 import type { Querying } from '@/shared/services/database';
-import type { DateRange, MonthKey } from '@/shared/time';
+import { type DateRange, type MonthKey, todayOf } from '@/shared/time';
+import type { Amount } from '@/shared/typed-input';
 
 import { byUrgency, type MonthlyExpense, type ServiceStanding, serviceStandingOf } from './rules';
 import { distanceServices, type ServiceLog, serviceLogs, type Vehicle, vehicles } from './tables';
@@ -66,4 +68,11 @@ export function readMonthlyExpenses(
     .where(matching(filter))
     .groupBy(month)
     .orderBy(month);
+}
+
+/** In the calendar year, on one vehicle or on all. */
+export async function readSpentThisYear(querying: Querying, vehicleId?: string): Promise<Amount> {
+  const year = todayOf(querying.moment).slice(0, 4);
+  const range = { from: `${year}-01-01`, to: `${year}-12-31` };
+  return sumBy(await readMonthlyExpenses(querying, { range, vehicleId }), ({ total }) => total);
 }

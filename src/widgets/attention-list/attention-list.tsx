@@ -1,49 +1,93 @@
 import type { ReactElement } from 'react';
 
+import type { DebtBalance } from '@/entities/debt';
 import type { AttentionItem } from '@/entities/reminder';
 import { DueLine } from '@/entities/reminder/ui';
+import type { ServiceStanding } from '@/entities/vehicle';
 import { OccurrenceRow } from '@/features/answer-reminder/ui';
+import { ServiceRow } from '@/features/keep-garage/ui';
+import { DebtRow } from '@/features/repay-debts/ui';
 import { groupBy } from '@/shared/collections';
 import { useWording } from '@/shared/hooks';
+import { dotted } from '@/shared/i18n';
 import { openScreen } from '@/shared/navigation';
-import { GroupHeading, NothingHere, ScreenList } from '@/shared/ui';
+import { Button, GroupHeading, NothingHere, ScreenList } from '@/shared/ui';
 
+import type { LedgerRows } from './ledger-rows';
 import type { Attention } from './use-attention';
 
-type Line =
-  | { type: 'heading'; key: string; group: AttentionItem['group'] }
-  | { type: 'reminder'; key: string; item: AttentionItem };
+type Group = AttentionItem['group'] | 'vehicles' | 'debts';
 
-const linesOf = ({ reminders }: Attention): Line[] =>
-  [...groupBy(reminders, ({ group }) => group)].flatMap(([group, items]): Line[] => [
-    { type: 'heading', key: group, group },
-    ...items.map((item): Line => ({
-      type: 'reminder',
-      key: `reminder:${item.tracked.reminder.id}`,
-      item,
+type Line = { key: string } & (
+  | { type: 'heading'; group: Group }
+  | { type: 'reminder'; item: AttentionItem }
+  | { type: 'service'; standing: ServiceStanding }
+  | { type: 'debt'; balance: DebtBalance }
+);
+
+const headed = (group: Group, lines: Line[]): Line[] =>
+  lines.length > 0 ? [{ type: 'heading', key: group, group }, ...lines] : [];
+
+const linesOf = ({ reminders, services, debts }: Attention): Line[] => [
+  ...[...groupBy(reminders, ({ group }) => group)].flatMap(([group, items]) =>
+    headed(
+      group,
+      items.map((item) => ({
+        type: 'reminder',
+        key: `reminder:${item.tracked.reminder.id}`,
+        item,
+      })),
+    ),
+  ),
+  ...headed(
+    'vehicles',
+    services.map((standing) => ({
+      type: 'service',
+      key: `service:${standing.service.id}`,
+      standing,
     })),
-  ]);
+  ),
+  ...headed(
+    'debts',
+    debts.map((balance) => ({ type: 'debt', key: `debt:${balance.debt.id}`, balance })),
+  ),
+];
 
-function AttentionLine({ line }: { line: Line }): ReactElement {
+function Heading({ group }: { group: Group }): ReactElement {
   const { t } = useWording();
-  if (line.type === 'heading') {
-    return (
-      <GroupHeading tone={line.group === 'overdue' ? 'danger' : 'soft'}>
-        {t(`home.group.${line.group}`)}
-      </GroupHeading>
-    );
+  if (group === 'vehicles') return <GroupHeading>{t('garage.vehicles')}</GroupHeading>;
+  if (group === 'debts') return <GroupHeading>{t('debts.openDebts')}</GroupHeading>;
+  return (
+    <GroupHeading tone={group === 'overdue' ? 'danger' : 'soft'}>
+      {t(`home.group.${group}`)}
+    </GroupHeading>
+  );
+}
+
+function AttentionLine({ line, ledgers }: { line: Line; ledgers: LedgerRows }): ReactElement {
+  if (line.type === 'heading') return <Heading group={line.group} />;
+  if (line.type === 'debt') return <DebtRow balance={line.balance} isOnHome />;
+  if (line.type === 'service') {
+    const services = ledgers.standings
+      .map(({ service }) => service)
+      .filter(({ vehicleId }) => vehicleId === line.standing.vehicle.id);
+    return <ServiceRow standing={line.standing} services={services} isOnHome />;
   }
   const { tracked, current, standing } = line.item;
+  const { reminder } = tracked;
+  const owners = dotted(
+    ledgers.vehicleNames.get(reminder.vehicleId),
+    ledgers.tenantNames.get(reminder.tenantId),
+  );
   return (
     <OccurrenceRow
-      reminder={tracked.reminder}
+      reminder={reminder}
       occurrence={current}
       detail={
-        <DueLine
-          reminder={tracked.reminder}
-          occurrence={current}
-          otherMisses={standing.otherMisses}
-        />
+        <>
+          <DueLine reminder={reminder} occurrence={current} otherMisses={standing.otherMisses} />
+          {owners && ` · ${owners}`}
+        </>
       }
     />
   );
@@ -62,8 +106,13 @@ export function AttentionList({
       data={linesOf(attention)}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      renderItem={({ item }) => <AttentionLine line={item} />}
+      renderItem={({ item }) => <AttentionLine line={item} ledgers={attention.ledgers} />}
       ListHeaderComponent={header}
+      ListFooterComponent={
+        attention.ledgers.openDebts.length > 0 ? (
+          <Button look="bare" label={t('debts.seeAll')} onPress={() => openScreen('Debts')} />
+        ) : null
+      }
       ListEmptyComponent={
         <NothingHere
           icon="checkmark-done"

@@ -10,6 +10,7 @@ import editor from './editor.json';
 import csv from './csv.json';
 import garage from './garage.json';
 import home from './home.json';
+import ledgers from './ledgers.json';
 import more from './more.json';
 import onboarding from './onboarding.json';
 import reminder from './reminder.json';
@@ -32,6 +33,7 @@ export default {
   csv,
   garage,
   home,
+  ledgers,
   more,
   onboarding,
   reminder,

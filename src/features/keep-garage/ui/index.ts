@@ -1,0 +1,3 @@
+export * from './service-forms';
+export * from './service-row';
+export * from './vehicle-forms';

@@ -1,0 +1,2 @@
+export * from './debt-forms';
+export * from './debt-row';
