@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 
+import { defineBackgroundTasks } from './app/background-tasks';
 import { Root } from './app/root';
 
+defineBackgroundTasks();
 registerRootComponent(Root);

@@ -1,0 +1,102 @@
+import { type Occurrence, type OccurrenceRef, refOf } from '@/entities/reminder';
+import type { ShownNotification, StoredNotification } from '@/shared/services/notifier';
+import {
+  addDays,
+  dateAt,
+  type DateKey,
+  HOUR,
+  type Instant,
+  instantAt,
+  type Stamp,
+  type TimeOfDay,
+  wallStamp,
+} from '@/shared/time';
+
+/** An occurrence as it stood when its alert was written. */
+export interface Subject extends OccurrenceRef {
+  dueAt: Stamp;
+  snoozedUntil: Instant | null;
+  /** It rings ahead of the due time. */
+  isLead: boolean;
+}
+
+interface RoutinePayload {
+  kind: 'routine';
+  time: TimeOfDay;
+  zone: string;
+  members: Pick<OccurrenceRef, 'reminderId' | 'doseId'>[];
+}
+
+/** What travels inside a notification. Old ones outlive an update, so fields may only be added. */
+export type AlertPayload =
+  | { kind: 'single'; at: Instant; subjects: Subject[] }
+  | RoutinePayload
+  | { kind: 'summary'; reminderIds: string[] }
+  | { kind: 'test' };
+
+/** One ringing of an alert. */
+export interface Firing {
+  at: Instant;
+  subjects: Subject[];
+}
+
+export const subjectOf = (occurrence: Occurrence, ringsAt: Instant): Subject => ({
+  ...refOf(occurrence),
+  dueAt: occurrence.dueAt,
+  snoozedUntil: occurrence.snoozedUntil,
+  isLead: ringsAt < occurrence.at,
+});
+
+export const packPayload = (payload: AlertPayload): string => JSON.stringify(payload);
+
+/** Null for a notification that is not ours. */
+export const unpackPayload = ({
+  payload,
+}: Pick<StoredNotification, 'payload'>): AlertPayload | null =>
+  payload === '' ? null : JSON.parse(payload);
+
+export function reminderIdsOf(notification: Pick<StoredNotification, 'payload'>): string[] {
+  const payload = unpackPayload(notification);
+  if (!payload || payload.kind === 'test') return [];
+  if (payload.kind === 'summary') return payload.reminderIds;
+  const listed = payload.kind === 'single' ? payload.subjects : payload.members;
+  return [...new Set(listed.map(({ reminderId }) => reminderId))];
+}
+
+/** An alarm may come hours late, or at another hour of the day after a journey. */
+function dateOfFiring(routine: RoutinePayload, deliveredAt: Instant, zone: string): DateKey {
+  const candidatesIn = (where: string): { date: DateKey; delay: number }[] =>
+    [0, -1, 1].map((days) => {
+      const date = addDays(dateAt(deliveredAt, where), days);
+      return { date, delay: deliveredAt - instantAt(date, routine.time, where) };
+    });
+  const here = candidatesIn(zone);
+  const isOnTime = ({ delay }: { delay: number }): boolean => delay >= 0 && delay < 2 * HOUR;
+  // Lateness is far likelier than ringing early, which only a journey westwards brings.
+  const isNear = ({ delay }: { delay: number }): boolean =>
+    zone === routine.zone ? delay >= -6 * HOUR && delay < 18 * HOUR : Math.abs(delay) <= 12 * HOUR;
+  const found = [...here, ...candidatesIn(routine.zone)].find(isOnTime) ?? here.find(isNear);
+  return found?.date ?? dateAt(deliveredAt, zone);
+}
+
+/** A repeating request names no date, so its occurrence follows from when it was delivered. */
+export function firingOf(
+  notification: Pick<ShownNotification, 'payload' | 'deliveredAt'>,
+  zone: string,
+): Firing | null {
+  const payload = unpackPayload(notification);
+  if (payload?.kind === 'single') return payload;
+  if (payload?.kind !== 'routine') return null;
+  const date = dateOfFiring(payload, notification.deliveredAt, zone);
+  const scheduledAt = wallStamp(date, payload.time);
+  return {
+    at: instantAt(date, payload.time, zone),
+    subjects: payload.members.map((member) => ({
+      ...member,
+      scheduledAt,
+      dueAt: scheduledAt,
+      snoozedUntil: null,
+      isLead: false,
+    })),
+  };
+}
