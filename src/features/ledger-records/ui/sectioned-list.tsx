@@ -26,7 +26,7 @@ function SectionHeading({
   add,
 }: Pick<Section<never>, 'add'> & { title: string }): ReactElement {
   return (
-    <View className="flex-row items-end gap-2">
+    <View className="flex-row items-center gap-2">
       <View className="flex-1">
         <GroupHeading>{title}</GroupHeading>
       </View>
