@@ -16,7 +16,7 @@ import { ReminderEditorScreen } from '@/screens/reminder-editor';
 import { RemindersScreen } from '@/screens/reminders';
 import { RentScreen } from '@/screens/rent';
 import { SettingsScreen } from '@/screens/settings';
-import { StatisticsScreen } from '@/screens/statistics';
+import { StatisticsEntriesScreen, StatisticsScreen } from '@/screens/statistics';
 import { TemplatePickerScreen } from '@/screens/template-picker';
 import { TenantLedgerScreen } from '@/screens/tenant-ledger';
 import { VehicleDetailScreen } from '@/screens/vehicle-detail';
@@ -39,6 +39,7 @@ const SCREENS: { [Name in keyof Routes]: () => ComponentType<ScreenProps<Name>> 
   Debts: () => DebtsScreen,
   DebtDetail: () => DebtDetailScreen,
   Statistics: () => StatisticsScreen,
+  StatisticsEntries: () => StatisticsEntriesScreen,
   AlertHealth: () => AlertHealthScreen,
   Settings: () => SettingsScreen,
 };

@@ -1,1 +1,2 @@
+export * from './statistics-entries-screen';
 export * from './statistics-screen';

@@ -31,6 +31,8 @@ export type Routes = {
   Debts: undefined;
   DebtDetail: { debtId: string };
   Statistics: undefined;
+  /** What lies behind a bar or a figure, as the statistics feature writes it. */
+  StatisticsEntries: { listing: string };
   AlertHealth: undefined;
   Settings: undefined;
 };

@@ -1,0 +1,10 @@
+export * from './entry-list';
+export * from './forecast-section';
+export * from './keeping-up-section';
+export * from './ledgers-section';
+export { listingOf } from './open-listing';
+export * from './overview-figures';
+export * from './paid-section';
+export * from './period-controls';
+export * from './reminder-tally';
+export * from './use-overview';

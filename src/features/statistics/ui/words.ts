@@ -1,0 +1,59 @@
+import { describeRepeat } from '@/entities/reminder';
+import { useToday, useWording } from '@/shared/hooks';
+import { dotted, type Wording } from '@/shared/i18n';
+import { type DateKey, type DateRange, monthOf } from '@/shared/time';
+
+import type { YearlyCost } from '../forecast';
+import { FINAL_OUTCOMES } from '../history/filter';
+import { countOf, type Tally } from '../history/tallies';
+import { wholeMonthsOf } from '../periods';
+
+/** "2027", "January 2027", "Feb 2026 – Jan 2027", "Wed 6 Jan" or "3 Jan – 9 Jan". */
+function describeRange(range: DateRange, today: DateKey, { format }: Wording): string {
+  const { from, to } = range;
+  if (from === to) return format.nearDate(from, today);
+  const year = from.slice(0, 4);
+  if (from === `${year}-01-01` && to === `${year}-12-31`) return year;
+  const whole = wholeMonthsOf(range);
+  if (whole.from === from && whole.to === to) {
+    return monthOf(from) === monthOf(to)
+      ? format.month(monthOf(from))
+      : `${format.date(from, 'shortMonthYear')} – ${format.date(to, 'shortMonthYear')}`;
+  }
+  const isOneYear = to.startsWith(year);
+  const first = format.date(from, isOneYear ? 'dayMonth' : 'dayMonthYear');
+  const last = format.date(to, isOneYear && today.startsWith(year) ? 'dayMonth' : 'dayMonthYear');
+  return `${first} – ${last}`;
+}
+
+export function useRangeWords(): (range: DateRange) => string {
+  const wording = useWording();
+  const today = useToday();
+  return (range) => describeRange(range, today, wording);
+}
+
+/** "5 done · 1 missed". Empty with no entries. */
+export const describeTally = (tally: Tally, { t }: Wording): string =>
+  dotted(
+    ...FINAL_OUTCOMES.map(
+      (outcome) =>
+        tally[outcome] > 0 && t(`statistics.count.${outcome}`, { count: tally[outcome] }),
+    ),
+  );
+
+/** "168 of 176". */
+export const describeShare = (part: number, tally: Tally, { t, format }: Wording): string =>
+  t('statistics.share', { part: format.number(part), whole: format.number(countOf(tally)) });
+
+/** "₹799 · Every month". */
+export function describeYearlyCost({ reminder, endsSoon }: YearlyCost, wording: Wording): string {
+  const { t, format } = wording;
+  const { amount, repeatUntil } = reminder;
+  return dotted(
+    amount !== null && format.money(amount),
+    describeRepeat(reminder, wording),
+    endsSoon &&
+      repeatUntil &&
+      t('statistics.forecast.until', { date: format.date(repeatUntil, 'dayMonthYear') }),
+  );
+}
