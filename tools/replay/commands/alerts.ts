@@ -1,3 +1,4 @@
+import { reminderIdsOf } from '@/features/alerts';
 import { DAY, fixedStamp } from '@/shared/time';
 
 import { type ReplayCommand, UsageError } from '../command';
@@ -13,7 +14,12 @@ const alerts: ReplayCommand = async ({ phone }, args) => {
   const shown = phone.waitUntil(phone.moment.now + days * DAY);
   return {
     pending,
-    alerts: shown.map(({ at, title, body }) => ({ at: fixedStamp(at), title, body })),
+    alerts: shown.map(({ at, title, body, request }) => ({
+      at: fixedStamp(at),
+      reminderIds: reminderIdsOf({ payload: String(request.content.data?.payload) }),
+      title,
+      body,
+    })),
   };
 };
 

@@ -7,7 +7,10 @@ export interface Fault {
   afterSteps: number;
 }
 
-export class SimulatedFailure extends Error {}
+class SimulatedFailure extends Error {}
+
+export const isSimulated = (error: unknown): boolean =>
+  error instanceof SimulatedFailure || (error instanceof Error && isSimulated(error.cause));
 
 const never = (): Promise<never> => new Promise(() => undefined);
 

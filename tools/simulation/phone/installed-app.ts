@@ -1,10 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { answerInBackground, refillInBackground } from '@/features/alerts';
 import { createRuntime, type Runtime } from '@/shared/runtime';
+import type { NotificationButton } from '@/shared/services/notifier';
 import { type Lifecycle, startLifecycle } from '~app/lifecycle';
 import migrations from '~app/migrations.json';
 
-import { type AppProcess, SimulatedFailure } from './app-process';
+import { type AppProcess, isSimulated } from './app-process';
+import type { Delivery } from './notification-centre';
 import type { SimulatedPhone } from './phone';
 
 interface Run {
@@ -12,6 +15,12 @@ interface Run {
   opening: Promise<Runtime>;
   /** Null while the process runs without screens. */
   lifecycle: Lifecycle | null;
+}
+
+function wake(runtime: Runtime, run: Run): Promise<void> {
+  run.process.isInForeground = true;
+  run.lifecycle ??= startLifecycle(runtime);
+  return run.lifecycle.wake();
 }
 
 /** The app on a simulated phone, started and woken as its entry file and root component do. */
@@ -40,13 +49,37 @@ export class InstalledApp {
     return outcome && 'result' in outcome ? outcome.result : undefined;
   }
 
-  /** A cold start, or a return to the foreground. */
+  /** A cold start, or a return to the foreground. Undefined where the app did not get that far. */
   open(): Promise<Runtime | undefined> {
     return this.inProcess(async (runtime, run) => {
-      run.process.isInForeground = true;
-      run.lifecycle ??= startLifecycle(runtime);
-      await run.lifecycle.wake();
+      await wake(runtime, run);
       return runtime;
+    });
+  }
+
+  /** Goes to the background, where the process lives on until the system ends it. */
+  leave(): void {
+    if (this.phone.process) this.phone.process.isInForeground = false;
+  }
+
+  async tick(): Promise<void> {
+    await this.inProcess(async (_, { lifecycle }) => lifecycle?.tick());
+  }
+
+  async refillInBackground(): Promise<void> {
+    await this.inProcess(refillInBackground);
+  }
+
+  /** The press arrives by every way that the platform has. `button` is null for the body. */
+  async press(delivery: Delivery, button: NotificationButton | null): Promise<void> {
+    const { response, opensApp, runsTask } = this.phone.press(delivery, button);
+    await this.inProcess(async (runtime, run) => {
+      run.process.lastResponse = response;
+      for (const listener of run.process.listeners) listener(response);
+      await Promise.all([
+        runsTask && answerInBackground(runtime, response),
+        opensApp && wake(runtime, run),
+      ]);
     });
   }
 
@@ -59,6 +92,3 @@ export class InstalledApp {
     return this.run;
   }
 }
-
-const isSimulated = (error: unknown): boolean =>
-  error instanceof SimulatedFailure || (error instanceof Error && isSimulated(error.cause));

@@ -37,6 +37,8 @@ export class SimulatedPhone {
   answerToPrompt: 'granted' | 'refused' = 'granted';
   /** Null again once it has struck. */
   fault: Fault | null = null;
+  /** Android tells a force-stopped app of nothing, not even a restart, until it is opened. */
+  isStopped = false;
   private readonly hardware: NodeDevice;
 
   constructor({ os, ...options }: PhoneOptions) {
@@ -51,6 +53,10 @@ export class SimulatedPhone {
     );
   }
 
+  get lateness(): number {
+    return this.os === 'android' && !this.allowsExactAlarms ? this.inexactDelay : 0;
+  }
+
   /** Starts a process, and gives the device as that process sees it, under the real adapter. */
   startProcess(): { process: AppProcess; device: Device } {
     const { sqlite, storage, clock, readRegion, appVersion } = this.hardware;
@@ -62,6 +68,7 @@ export class SimulatedPhone {
       },
     );
     this.process = process;
+    this.isStopped = false;
     const device: Device = {
       clock,
       readRegion,
@@ -89,14 +96,13 @@ export class SimulatedPhone {
 
   /** Lets time pass, and returns what the system tried to show meanwhile. No app code runs. */
   waitUntil(time: Instant | Stamp): Delivery[] {
-    const { centre, moment } = this;
+    const { centre, moment, lateness } = this;
     const end = typeof time === 'number' ? time : instantOfStamp(time, moment.zone);
-    const delay = this.os === 'android' && !this.allowsExactAlarms ? this.inexactDelay : 0;
     const seen = centre.deliveries.length;
     while (this.isOn) {
       const [alarm] = centre.alarms;
-      if (!alarm || alarm.at + delay > end) break;
-      moment.now = Math.max(moment.now, alarm.at + delay);
+      if (!alarm || alarm.at + lateness > end) break;
+      moment.now = Math.max(moment.now, alarm.at + lateness);
       centre.ring(alarm);
     }
     moment.now = end;
@@ -127,7 +133,7 @@ export class SimulatedPhone {
   switchOn(): Delivery[] {
     this.isOn = true;
     const late = this.os === 'ios' ? this.waitUntil(this.moment.now) : [];
-    this.centre.armAll();
+    if (!this.isStopped) this.centre.armAll();
     return late;
   }
 
@@ -135,6 +141,7 @@ export class SimulatedPhone {
   forceStop(): void {
     this.process?.kill();
     if (this.os === 'ios') return;
+    this.isStopped = true;
     this.centre.killAlarms();
     this.centre.tray.clear();
   }
