@@ -24,7 +24,8 @@ export interface Result {
   /** Only a reminder has one. */
   standing: Standing | null;
   stage: keyof typeof STAGE_ORDER;
-  dueAt: Instant | null;
+  /** Infinity for what is never due. */
+  dueAt: Instant;
   amount: Amount | null;
 }
 
@@ -39,7 +40,7 @@ export function resultOf(hit: Hit<SearchRecord>, moment: Moment): Result {
     category: null,
     standing: null,
     stage: 'active',
-    dueAt: null,
+    dueAt: Infinity,
     amount: null,
   };
   switch (record.kind) {
@@ -67,7 +68,7 @@ export function resultOf(hit: Hit<SearchRecord>, moment: Moment): Result {
     case 'debt': {
       const { status, dueDate } = record.balance.debt;
       const stage = status === 'settled' ? 'ended' : 'active';
-      const dueAt = dueDate === null ? null : startOfDay(dueDate, moment.zone);
+      const dueAt = dueDate === null ? Infinity : startOfDay(dueDate, moment.zone);
       return { ...result, stage, dueAt, amount: record.balance.outstanding };
     }
   }
@@ -75,8 +76,7 @@ export function resultOf(hit: Hit<SearchRecord>, moment: Moment): Result {
 
 type Comparison = (one: Result, other: Result) => number;
 
-const ascending = <Value extends string | number>(one: Value, other: Value): number =>
-  one < other ? -1 : one > other ? 1 : 0;
+const ascending = (one: string, other: string): number => (one < other ? -1 : one > other ? 1 : 0);
 
 /** Folded, and with numbers padded so that Flat 2 comes before Flat 10. */
 const sortingTitle = memoize((title: string): string =>
@@ -92,8 +92,8 @@ const loggedOn = ({ record }: Result): string =>
   record.kind === 'serviceLog' ? record.log.date : '9';
 
 const byDue: Comparison = (one, other) =>
-  STAGE_ORDER[one.stage] - STAGE_ORDER[other.stage] ||
-  ascending(one.dueAt ?? Infinity, other.dueAt ?? Infinity) ||
+  (one.stage === other.stage ? 0 : STAGE_ORDER[one.stage] - STAGE_ORDER[other.stage]) ||
+  (one.dueAt === other.dueAt ? 0 : one.dueAt - other.dueAt) ||
   ascending(loggedOn(other), loggedOn(one)) ||
   byTitle(one, other) ||
   ascending(one.record.id, other.record.id);

@@ -1,4 +1,4 @@
-import { isWhole, nextMatch, type Passage, type Stretch } from './passage';
+import { isMatchAt, isWhole, type Passage, type Stretch } from './passage';
 import type { Query } from './query';
 
 /** A place where the terms from `first` to `last` match. */
@@ -22,9 +22,10 @@ export function matchesIn(
   let typed = '';
   for (let last = first; last < terms.length; last++) {
     typed += terms[last];
-    if (!passage.letters.includes(typed)) break;
-    let from = nextMatch(passage, typed);
-    for (; from !== -1; from = nextMatch(passage, typed, from + 1)) {
+    let from = passage.letters.indexOf(typed);
+    if (from === -1) break;
+    for (; from !== -1; from = passage.letters.indexOf(typed, from + 1)) {
+      if (!isMatchAt(passage, typed, from)) continue;
       const to = from + typed.length;
       const penalty = base + (isWhole(passage, from, to) ? 0 : PENALTY.beginning);
       matches.push({ from, to, last, penalty: penalty * (last - first + 1) });
@@ -54,6 +55,8 @@ export function penaltyOf(passages: Passage[], query: Query): number {
       for (const { last, penalty } of matchesIn(passage, query, first)) {
         least[last + 1] = Math.min(least[last + 1] ?? Infinity, soFar + penalty);
       }
+      // Nothing beats a whole word in the title, so the notes need not be read.
+      if (least[count] === 0) return 0;
     }
   }
   return least[count] ?? Infinity;

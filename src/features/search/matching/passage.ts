@@ -26,7 +26,7 @@ export interface Passage extends SearchText {
   /** The folded words with nothing between them, which is what makes spacing optional. */
   letters: string;
   /** For each place in `letters`, and for their end: the number of the word that starts there, or -1. */
-  wordAt: Int32Array;
+  wordAt: number[];
   /** What a mistyped word may have been meant as. */
   spellings: Spelling[];
 }
@@ -52,7 +52,7 @@ function spellingsOf(words: Word[], role: Role): Spelling[] {
 export function passageOf({ role, text }: SearchText): Passage {
   const words = wordsOf(text);
   const letters = words.map(({ folded }) => folded).join('');
-  const wordAt = new Int32Array(letters.length + 1).fill(-1);
+  const wordAt = new Array<number>(letters.length + 1).fill(-1);
   let place = 0;
   words.forEach(({ folded }, number) => {
     wordAt[place] = number;
@@ -73,11 +73,13 @@ function wordAround({ wordAt, words }: Passage, place: number): [Word, number] {
 }
 
 function crossesSpace(passage: Passage, from: number, to: number): boolean {
-  const [[first], [last]] = [wordAround(passage, from), wordAround(passage, to - 1)];
-  return first !== last && /\s/.test(passage.text.slice(first.to, last.from));
+  const [first] = wordAround(passage, from);
+  const [last] = wordAround(passage, to - 1);
+  return /\s/.test(passage.text.slice(first.to, last.from));
 }
 
-function isMatchAt(passage: Passage, typed: string, from: number): boolean {
+/** Whether folded text that occurs at this place in `letters` counts as a match there. */
+export function isMatchAt(passage: Passage, typed: string, from: number): boolean {
   if (passage.wordAt[from] === -1) {
     return typed.length >= FEWEST_INNER_DIGITS && !/\D/.test(typed);
   }
@@ -85,19 +87,11 @@ function isMatchAt(passage: Passage, typed: string, from: number): boolean {
   // Or "theme" would find "the meter".
   return (
     passage.role !== 'notes' ||
+    passage.words[passage.wordAt[from]!]!.folded.length >= typed.length ||
     isWhole(passage, from, to) ||
     hasDigit(typed) ||
     !crossesSpace(passage, from, to)
   );
-}
-
-/** The first place in `letters`, from `start` on, where the folded text matches; or -1. */
-export function nextMatch(passage: Passage, typed: string, start = 0): number {
-  let from = passage.letters.indexOf(typed, start);
-  while (from !== -1 && !isMatchAt(passage, typed, from)) {
-    from = passage.letters.indexOf(typed, from + 1);
-  }
-  return from;
 }
 
 /** Where a stretch stands in the text as it was written. It never parts a letter from its signs. */

@@ -1,4 +1,6 @@
-import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { memoize } from '@/shared/collections';
 
 import { penaltyOf } from './match';
 import { FEWEST_INNER_DIGITS, type Passage, passageOf, type SearchText } from './passage';
@@ -14,16 +16,17 @@ export interface Hit<Item> {
 
 export interface TextIndex<Item> {
   /** Returns whether the texts were new. If not, it has only swapped the item, which costs nothing. */
-  put(key: string, item: Item, texts: SearchText[]): boolean;
-  keepOnly(keys: ReadonlySet<string>): void;
+  put(id: string, item: Item, texts: SearchText[]): boolean;
+  keepOnly(ids: ReadonlySet<string>): void;
   /** In no order. Close matches only where nothing matches as typed. */
   find(text: string): { query: Query; hits: Hit<Item>[] };
 }
 
 interface Entry<Item> {
-  key: string;
   item: Item;
   passages: Passage[];
+  /** Where it hangs in the tree. */
+  keys: string[];
 }
 
 // No word starts with these signs, so a search by first letters never walks through such keys.
@@ -44,42 +47,53 @@ function keysOf(passages: Passage[]): string[] {
   return [...keys];
 }
 
-/**
- * Where a match can start. Only the first term is sure to: "port" in `pass port` does not. It may
- * run on over several words, so each of its own beginnings could be the first of them.
- */
-function keysToTry({ terms, nearSpellings }: Query): string[] {
-  const first = terms[0] ?? '';
-  return [
-    ...Array.from({ length: first.length }, (_, cut) => first.slice(0, first.length - cut)),
-    digitsKey(terms.join('')),
-    ...[...(nearSpellings?.[0]?.keys() ?? [])].flatMap((text) => [text, compoundKey(text)]),
-  ];
-}
+/** Categories and vehicles' names recur in many records, which then share one passage. */
+const detailOf = memoize((text: string) => passageOf({ role: 'detail', text }));
+
+const prepare = (text: SearchText): Passage =>
+  text.role === 'detail' ? detailOf(text.text) : passageOf(text);
 
 const haveSameTexts = (passages: Passage[], texts: SearchText[]): boolean =>
   passages.length === texts.length &&
   passages.every(({ text, role }, at) => text === texts[at]?.text && role === texts[at].role);
 
-/** MiniSearch narrows the records down to a few, and `penaltyOf` then judges each of those. */
+/**
+ * MiniSearch's prefix tree narrows the records down to a few, and `penaltyOf` judges each of those.
+ * Its full index would also score them by word frequency, which our order has no use for and which
+ * took a third of the time.
+ */
 export function createTextIndex<Item>(): TextIndex<Item> {
   const entries = new Map<string, Entry<Item>>();
+  const tree = new SearchableMap<Set<Entry<Item>>>();
   const speller = createSpeller();
-  const library = new MiniSearch<Entry<Item>>({
-    idField: 'key',
-    fields: ['passages'],
-    stringifyField: (passages: Passage[]) => keysOf(passages).join('\n'),
-    tokenize: (keys) => keys.split('\n'),
-    processTerm: (key) => key,
-    // Vacuuming runs on timers. Searches clear away what was discarded as they come across it.
-    autoVacuum: false,
-    searchOptions: { prefix: (_, position) => position === 0 },
-  });
+
+  function remove(id: string, entry: Entry<Item>): void {
+    entries.delete(id);
+    for (const key of entry.keys) tree.get(key)?.delete(entry);
+  }
+
+  /**
+   * Only the first term is sure to start a match: "port" in `pass port` does not. It may run on
+   * over several words, so each of its own beginnings could be the first of them.
+   */
+  function candidatesOf({ terms, nearSpellings }: Query): Set<Entry<Item>> {
+    const first = terms[0] ?? '';
+    const candidates = new Set<Entry<Item>>();
+    const take = (found?: Set<Entry<Item>>): void =>
+      found?.forEach((entry) => candidates.add(entry));
+    for (const found of tree.atPrefix(first).values()) take(found);
+    for (let length = 1; length < first.length; length++) take(tree.get(first.slice(0, length)));
+    take(tree.get(digitsKey(terms.join(''))));
+    for (const text of nearSpellings?.[0]?.keys() ?? []) {
+      take(tree.get(text));
+      take(tree.get(compoundKey(text)));
+    }
+    return candidates;
+  }
 
   function hitsOf(query: Query): Hit<Item>[] {
     const hits: Hit<Item>[] = [];
-    for (const { id } of library.search(keysToTry(query).join('\n'))) {
-      const { item, passages } = entries.get(id)!;
+    for (const { item, passages } of candidatesOf(query)) {
       const penalty = penaltyOf(passages, query);
       if (penalty !== Infinity) hits.push({ item, passages, penalty });
     }
@@ -87,24 +101,23 @@ export function createTextIndex<Item>(): TextIndex<Item> {
   }
 
   return {
-    put(key, item, texts) {
-      const known = entries.get(key);
+    put(id, item, texts) {
+      const known = entries.get(id);
       if (known && haveSameTexts(known.passages, texts)) {
         known.item = item;
         return false;
       }
-      if (known) library.remove(known);
-      const entry = { key, item, passages: texts.map(passageOf) };
-      entries.set(key, entry);
-      library.add(entry);
-      for (const { spellings } of entry.passages) spellings.forEach(speller.learn);
+      if (known) remove(id, known);
+      const passages = texts.map(prepare);
+      const entry = { item, passages, keys: keysOf(passages) };
+      entries.set(id, entry);
+      for (const key of entry.keys) tree.fetch(key, () => new Set()).add(entry);
+      for (const { spellings } of passages) spellings.forEach(speller.learn);
       return true;
     },
 
-    keepOnly(keys) {
-      const gone = [...entries.values()].filter(({ key }) => !keys.has(key));
-      library.discardAll(gone.map(({ key }) => key));
-      for (const { key } of gone) entries.delete(key);
+    keepOnly(ids) {
+      for (const [id, entry] of entries) if (!ids.has(id)) remove(id, entry);
     },
 
     find(text) {
