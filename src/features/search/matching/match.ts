@@ -46,6 +46,7 @@ export function matchesIn(
 /** The penalty of the best way to match every term. Lower is better, and Infinity is no match. */
 export function penaltyOf(passages: Passage[], query: Query): number {
   const count = query.terms.length;
+  const unbeatable = query.nearSpellings ? PENALTY.slip : 0;
   /** The least penalty for matching that many terms. */
   const least = [0];
   for (let first = 0; first < count && first < least.length; first++) {
@@ -56,7 +57,7 @@ export function penaltyOf(passages: Passage[], query: Query): number {
         least[last + 1] = Math.min(least[last + 1] ?? Infinity, soFar + penalty);
       }
       // Nothing beats a whole word in the title, so the notes need not be read.
-      if (least[count] === 0) return 0;
+      if (least[count] === unbeatable) return unbeatable;
     }
   }
   return least[count] ?? Infinity;
