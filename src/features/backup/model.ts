@@ -8,6 +8,7 @@ import type { Instant } from '@/shared/time';
 export const BACKUP_FORMAT = 'recurring-bill-reminder';
 export const BACKUP_VERSION = 1;
 export const LARGEST_BACKUP_MB = 128;
+export const LARGEST_BACKUP_BYTES = LARGEST_BACKUP_MB * 1024 * 1024;
 
 /** Each list of the file and its table, owners before what refers to them. */
 export const BACKUP_TABLES = {

@@ -2,8 +2,10 @@ import { sql } from 'drizzle-orm';
 
 import { isOpen, type OccurrenceRecord, type Reminder } from '@/entities/reminder';
 import { groupBy } from '@/shared/collections';
+import { Refusal } from '@/shared/i18n';
 import type { Runtime } from '@/shared/runtime';
 import type { Querying } from '@/shared/services/database';
+import type { TextFile } from '@/shared/services/file-exchange';
 import { type Instant, type Stamp, todayOf } from '@/shared/time';
 import { decimalTextOf } from '@/shared/typed-input';
 
@@ -13,6 +15,8 @@ import {
   BACKUP_TABLES,
   BACKUP_VERSION,
   type BackupRecords,
+  LARGEST_BACKUP_BYTES,
+  LARGEST_BACKUP_MB,
   LIST_NAMES,
   type ListName,
 } from './model';
@@ -93,9 +97,12 @@ function linesOf(records: BackupRecords, list: ListName, zone: string): string[]
   );
 }
 
-export interface WrittenBackup {
-  name: string;
-  text: string;
+/** UTF-8 takes at most three bytes for each unit of a string, so most texts need no measuring. */
+const isTooLargeToRestore = (text: string): boolean =>
+  text.length * 3 > LARGEST_BACKUP_BYTES &&
+  new TextEncoder().encode(text).length > LARGEST_BACKUP_BYTES;
+
+export interface WrittenBackup extends TextFile {
   exportedAt: Instant;
 }
 
@@ -118,9 +125,13 @@ export async function writeBackup({ database, settings }: Runtime): Promise<Writ
       return `"${list}": [${lines.length > 0 ? `\n  ${lines.join(',\n  ')}\n ` : ''}]`;
     }),
   ];
+  const text = `{\n ${members.join(',\n ')}\n}\n`;
+  if (isTooLargeToRestore(text))
+    throw new Refusal('backup.make.tooLarge', { most: LARGEST_BACKUP_MB });
   return {
     name: `reminders-backup-${todayOf(moment)}.json`,
-    text: `{\n ${members.join(',\n ')}\n}\n`,
+    kind: 'json',
+    text,
     exportedAt: moment.now,
   };
 }

@@ -18,6 +18,7 @@ export * from './cards/menu';
 export * from './cards/notices';
 export * from './cards/quick-buttons';
 export * from './cards/surface';
+export * from './cards/work-row';
 export * from './fields/date-field';
 export * from './fields/field-frame';
 export * from './fields/forms';

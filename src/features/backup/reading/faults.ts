@@ -1,6 +1,6 @@
 import { Refusal, type TextKey, type Translate } from '@/shared/i18n';
 
-import { LARGEST_BACKUP_MB, type ListName } from '../model';
+import { LARGEST_BACKUP_BYTES, LARGEST_BACKUP_MB, type ListName } from '../model';
 
 export type Cause =
   Extract<TextKey, `backup.cause.${string}`> extends `backup.cause.${infer Name}` ? Name : never;
@@ -41,8 +41,7 @@ export class BackupFault extends Refusal {
   }
 }
 
-export const isTooLarge = (bytes: number): boolean => bytes > LARGEST_BACKUP_MB * 1024 * 1024;
-
 export function checkBackupSize(bytes: number): void {
-  if (isTooLarge(bytes)) throw new Refusal('backup.refusal.tooLarge', { most: LARGEST_BACKUP_MB });
+  if (bytes > LARGEST_BACKUP_BYTES)
+    throw new Refusal('backup.refusal.tooLarge', { most: LARGEST_BACKUP_MB });
 }

@@ -1,3 +1,4 @@
+import { debtStatusOf } from '@/entities/debt';
 import { type DateKey, type Instant, startOfDay } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
@@ -59,7 +60,7 @@ export function readDebts(
     return payment;
   });
   const debts = filed.map((debt): BackupRecords['debts'][number] =>
-    (paid.get(debt.id) ?? 0) < debt.principal
+    debtStatusOf(debt.principal, paid.get(debt.id) ?? 0) === 'open'
       ? { ...debt, status: 'open', settledAt: null }
       : {
           ...debt,

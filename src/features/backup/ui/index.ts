@@ -1,0 +1,2 @@
+export * from './back-up-row';
+export * from './restore-row';

@@ -1,0 +1,3 @@
+export * from './choice-rows';
+export * from './currency-row';
+export * from './switches';
