@@ -9,7 +9,7 @@ import type { Amount } from '@/shared/typed-input';
 import { amountOf, type Charge, readForecast, type YearlyCost } from './forecast';
 import { type HistoryEntry, readHistoryEntries } from './history/entries';
 import type { HistoryFilter } from './history/filter';
-import { countOf, readTally } from './history/tallies';
+import { countOf, readTally, type Tally } from './history/tallies';
 import { readRentTouching } from './ledgers';
 
 /** Names what lies behind a bar or a figure. */
@@ -37,6 +37,8 @@ export interface Entries {
   count: number;
   /** What they add up to. Null where the figure is their number. */
   amount: Amount | null;
+  /** Of history. */
+  tally?: Tally;
   /** The one reminder or vehicle that they belong to. */
   owner?: string;
 }
@@ -61,6 +63,7 @@ async function readHistoryPage(
       occurrence,
     })),
     count: countOf(tally),
+    tally,
     amount: filter.only === 'paid' ? tally.paid : null,
     owner: filter.reminderId && tracked.get(filter.reminderId)?.reminder.title,
   };

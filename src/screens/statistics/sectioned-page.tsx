@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollViewProps, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -26,9 +26,17 @@ export function SectionedPage({
   const { t } = useWording();
   const isStill = useReducedMotion();
   const page = useRef<ScrollView>(null);
+  const chips = useRef<ScrollView>(null);
   // Heights rather than places, since a browser reports a change of size but not a move.
   const heights = useRef<number[]>([]);
   const [current, setCurrent] = useState(0);
+
+  // Where the chips do not all fit, this keeps the chosen one in view.
+  const isPastHalfway = current >= sections.length / 2 && current > 0;
+  useEffect(() => {
+    if (isPastHalfway) chips.current?.scrollToEnd({ animated: !isStill });
+    else chips.current?.scrollTo({ x: 0, animated: !isStill });
+  }, [isPastHalfway, isStill]);
 
   const measure = (block: number, { nativeEvent }: LayoutChangeEvent): void => {
     heights.current[block] = nativeEvent.layout.height;
@@ -56,6 +64,7 @@ export function SectionedPage({
       </View>
       <View role="radiogroup" aria-label={t('statistics.section.label')} className="bg-canvas">
         <ScrollView
+          ref={chips}
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={{ paddingHorizontal: GUTTER, gap: 8 }}

@@ -4,7 +4,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 
 import { sumBy } from '@/shared/collections';
 import { useWording } from '@/shared/hooks';
-import { type Tone, useIsCramped, usePalette } from '@/shared/theme';
+import { isLatinScript, type Tone, useIsCramped, usePalette } from '@/shared/theme';
 import type { DateRange } from '@/shared/time';
 import { Text } from '@/shared/ui';
 
@@ -34,7 +34,8 @@ const HEIGHT = 112;
 const THINNEST_PART = 2;
 const PART_GAP = 1;
 const BAR_SHARE_OF_SLOT = 0.68;
-const MOST_NAMED_BARS = 13;
+/** In Hindi and Telugu a month's initial is a syllable, wider than its bar. */
+const MOST_NAMED_BARS = { latin: 13, other: 7 };
 
 export const heightOf = ({ values }: Bar): number => sumBy(values, (value) => value);
 
@@ -60,9 +61,10 @@ function partsOf({ values }: Bar, top: number): { y: number; height: number; lay
 }
 
 function DateAxis({ bars }: { bars: Bar[] }): ReactElement {
-  const { format } = useWording();
+  const { format, language } = useWording();
   const isDaily = bars.every(({ range }) => range.from === range.to);
-  const namesEach = !useIsCramped() && bars.length <= MOST_NAMED_BARS;
+  const mostNamed = isLatinScript(language) ? MOST_NAMED_BARS.latin : MOST_NAMED_BARS.other;
+  const namesEach = !useIsCramped() && bars.length <= mostNamed;
   const named = namesEach ? bars : [bars[0]!, bars[bars.length - 1]!];
   const [each, ends] = isDaily
     ? (['shortWeekday', 'dayMonth'] as const)

@@ -14,7 +14,7 @@ import type { HistoryFilter } from '../history/filter';
 import { type Entries, type Listing, loadEntries } from '../listings';
 import { EntryRow } from './entry-row';
 import { useFigures } from './use-figures';
-import { useRangeWords } from './words';
+import { describeTally, useRangeWords } from './words';
 
 const PAGE = 200;
 
@@ -48,17 +48,25 @@ function captionOf(listing: Listing, wording: Wording): string {
   }
 }
 
-function Total({ listing, count, amount, owner }: Entries & { listing: Listing }): ReactElement {
+function Total({
+  listing,
+  count,
+  amount,
+  tally,
+  owner,
+}: Entries & { listing: Listing }): ReactElement {
   const wording = useWording();
   const { t, format } = wording;
   const rangeWords = useRangeWords();
   const scope = dotted(owner, 'range' in listing && rangeWords(listing.range));
+  const isMixed = listing.of === 'history' && listing.only === undefined;
+  const parts = isMixed && tally ? describeTally(tally, wording) : undefined;
   return (
     <View testID="statistics-total" className="pb-3">
       <HeadlineCard
         caption={captionOf(listing, wording)}
         figure={amount === null ? format.number(count) : format.money(amount)}
-        note={amount === null ? undefined : t('statistics.entries.count', { count })}
+        note={amount === null ? parts : t('statistics.entries.count', { count })}
       >
         {scope ? (
           <Text size="small" tone="soft">

@@ -4,7 +4,7 @@ import { REMINDERS_TOPIC } from '@/entities/reminder';
 import { CATEGORY_LOOKS, OUTCOME_LOOKS } from '@/entities/reminder/ui';
 import { useWording } from '@/shared/hooks';
 import type { DateRange } from '@/shared/time';
-import { Button, WhenLoaded } from '@/shared/ui';
+import { Button, Caption, WhenLoaded } from '@/shared/ui';
 
 import { FINAL_OUTCOMES } from '../history/filter';
 import { countOf } from '../history/tallies';
@@ -68,6 +68,11 @@ function PatternCards({ range, insights, mostMissed, medicines }: Patterns): Rea
   const [medicinesShown, setMedicinesShown] = useState(MEDICINES_AT_A_TIME);
   return (
     <>
+      {insights.length > 0 && (
+        <Caption role="heading" aria-level={3} className="pt-2">
+          {t('statistics.insight.title')}
+        </Caption>
+      )}
       {insights.map((insight) => (
         <InsightRow key={insight.rule} insight={insight} range={range} />
       ))}

@@ -7,7 +7,7 @@ import { VEHICLES_TOPIC } from '@/entities/vehicle';
 import { useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
 import type { DateRange } from '@/shared/time';
-import { chooseOne, Notice, WhenLoaded } from '@/shared/ui';
+import { Caption, chooseOne, Notice, WhenLoaded } from '@/shared/ui';
 
 import {
   readDebtTotals,
@@ -98,11 +98,11 @@ function RentCard({ range, totals, months }: RentFigures): ReactElement {
       }))}
       onOpen={(touched) => openListing({ of: 'rent', range: touched, figure: 'expected' })}
     >
+      <Caption className="pt-3">{rangeWords(range)}</Caption>
       {RENT_FIGURES.map((figure) => (
         <FigureLine
           key={figure}
           label={t(`statistics.rent.${figure}`)}
-          detail={rangeWords(range)}
           value={format.money(totals[figure])}
           onPress={() => openListing({ of: 'rent', range, figure })}
         />

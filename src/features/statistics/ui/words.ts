@@ -1,12 +1,15 @@
 import { describeRepeat } from '@/entities/reminder';
 import { useToday, useWording } from '@/shared/hooks';
 import { dotted, type Wording } from '@/shared/i18n';
-import { type DateKey, type DateRange, monthOf } from '@/shared/time';
+import { type DateKey, type DateRange, daysBetween, monthOf } from '@/shared/time';
 
 import type { YearlyCost } from '../forecast';
 import { FINAL_OUTCOMES } from '../history/filter';
 import { countOf, type Tally } from '../history/tallies';
 import { wholeMonthsOf } from '../periods';
+
+/** So short that "8 Dec – 6 Jan" needs no years. */
+const SHORT_RANGE_DAYS = 60;
 
 /** "2027", "January 2027", "Feb 2026 – Jan 2027", "Wed 6 Jan" or "3 Jan – 9 Jan". */
 function describeRange(range: DateRange, today: DateKey, { format }: Wording): string {
@@ -20,9 +23,14 @@ function describeRange(range: DateRange, today: DateKey, { format }: Wording): s
       ? format.month(monthOf(from))
       : `${format.date(from, 'shortMonthYear')} – ${format.date(to, 'shortMonthYear')}`;
   }
+  const isShort = daysBetween(from, to) < SHORT_RANGE_DAYS;
   const isOneYear = to.startsWith(year);
-  const first = format.date(from, isOneYear ? 'dayMonth' : 'dayMonthYear');
-  const last = format.date(to, isOneYear && today.startsWith(year) ? 'dayMonth' : 'dayMonthYear');
+  const isThisYear = to.startsWith(today.slice(0, 4));
+  const first = format.date(
+    from,
+    isOneYear || (isShort && isThisYear) ? 'dayMonth' : 'dayMonthYear',
+  );
+  const last = format.date(to, isThisYear && (isOneYear || isShort) ? 'dayMonth' : 'dayMonthYear');
   return `${first} – ${last}`;
 }
 
