@@ -128,3 +128,27 @@ test('acceptance 9: debt auto-settle', async ({ app }) => {
     await expect(app.view).toContainText('Nothing due');
   });
 });
+
+test('a long ledger renders only its months in view, and a new rent spares the old ones', async ({
+  app,
+}) => {
+  const months = rowsOf(app, 'month');
+  await app.open();
+  await app.openTab('Rent');
+  await app.tap('Add tenant');
+  await app.tap(/^First month/);
+  await app.tap('Earlier years');
+  await app.choose('2017');
+  await app.choose('Jan');
+  await save(app, { Name: 'Shop', 'Monthly rent': '1000' });
+  await expect(app.view).toContainText('Expected₹1,21,000');
+  await expect(months.filter({ hasText: 'January 2027' })).toBeVisible();
+  expect(await months.count()).toBeLessThan(30);
+
+  await app.tap('Edit');
+  await fill(app, { 'Monthly rent': '1500' });
+  await expect(app.button('New rent applies from: January 2027')).toBeVisible();
+  await save(app, {});
+  await expect(app.view).toContainText('Expected₹1,21,500');
+  await expect(months.filter({ hasText: 'December 2026' })).toContainText('of ₹1,000');
+});

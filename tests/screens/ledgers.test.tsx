@@ -16,7 +16,7 @@ const press = async (name: string | RegExp) =>
   fireEvent.press(await screen.findByRole('button', { name }));
 const openTab = async (name: string) => fireEvent.press(await screen.findByRole('tab', { name }));
 
-test('a vehicle is on Home by date and by distance, and Done logs the service', async () => {
+test('a vehicle is on Home by date and distance, is serviced, and is deleted', async () => {
   const app = await openApp();
   const vehicleId = await app.write((writing) =>
     addVehicle(writing, { name: 'Swift', regNumber: '', odometerKm: 14_600 }),
@@ -34,6 +34,16 @@ test('a vehicle is on Home by date and by distance, and Done logs the service', 
   await openTab('Garage');
   fireEvent.press(await screen.findByText(/Insurance · Expires in 5 days\sOil · 5,000 km left/));
   expect(await screen.findByText('6 Jan 2027 · 14,600 km')).toBeOnTheScreen();
+
+  await press('Edit');
+  await press('Delete');
+  // A dialog has a window of its own on a phone; here the open sheet is taken to cover it.
+  fireEvent.press(
+    await screen.findByText('Delete and unlink reminders', { includeHiddenElements: true }),
+  );
+  await screen.findByText('No vehicles yet');
+  await openTab('Home');
+  expect(await screen.findByText('Expires in 5 days')).toBeOnTheScreen();
 });
 
 test('Send reminder opens WhatsApp where it is installed, and else the share sheet', async () => {
