@@ -32,7 +32,7 @@ const phone = (platform) => {
       '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@shopify/flash-list|@gorhom))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|nativewind|@shopify/flash-list|@gorhom|country-to-currency))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
