@@ -3,6 +3,7 @@ import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
+import { InPageAlerts, PressFollower } from '@/features/alerts/ui';
 import { OnboardingScreen } from '@/screens/onboarding';
 import { createQueryClient, RuntimeContext } from '@/shared/hooks';
 import type { Runtime } from '@/shared/runtime';
@@ -31,7 +32,17 @@ export function OpenedApp({ runtime }: { runtime: Runtime }): ReactElement {
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={queries}>
         <Presentation theme={theme} wording={wording}>
-          <SheetHost>{isOnboarded ? <Navigation /> : <OnboardingScreen />}</SheetHost>
+          <SheetHost>
+            {isOnboarded ? (
+              <>
+                <InPageAlerts />
+                <Navigation />
+                <PressFollower />
+              </>
+            ) : (
+              <OnboardingScreen />
+            )}
+          </SheetHost>
           <DialogHost />
           <ToastHost />
         </Presentation>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AlertNotice, CoverLine } from '@/features/alerts/ui';
 import { sumBy } from '@/shared/collections';
 import { useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
@@ -14,6 +15,7 @@ export function HomeHeader({ attention }: { attention: Attention }): ReactElemen
   const total = sumBy(ahead, ({ current }) => current.amount);
   return (
     <View className="gap-3">
+      <AlertNotice />
       {attention.hasAnyReminder && (
         <HeadlineCard
           caption={t('home.headline')}
@@ -25,6 +27,7 @@ export function HomeHeader({ attention }: { attention: Attention }): ReactElemen
               {t('home.overdueCount', { count: overdueCount })}
             </Text>
           )}
+          <CoverLine />
         </HeadlineCard>
       )}
     </View>

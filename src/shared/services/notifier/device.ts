@@ -7,7 +7,7 @@ import { deviceClock } from '@/shared/services/clock/device';
 import type { Notifier } from './notifier';
 import { createPhoneNotifier } from './phone-notifier';
 
-// Loaded on first use: the module is linked into the app's own Android build only.
+// Loaded on first use: importing it throws in Expo Go.
 async function canScheduleExactAlarms(): Promise<boolean> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const permissions: typeof import('react-native-permissions') = require('react-native-permissions');
