@@ -20,6 +20,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-intent-launcher', () => ({
+  startActivityAsync: jest.fn(async () => ({})),
+  ActivityAction: {},
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Nothing has a size here, so lists are told that a screenful of rows fits.
