@@ -11,7 +11,13 @@ import type { Amount } from '@/shared/typed-input';
 
 import { LEAD_ALERT_TIME, type Occurrence, type OccurrenceRef, type Schedule } from '../model';
 import { withoutRecords, withRecord, withReminder } from './bookkeeping';
-import { findOccurrence, isAnswered, isCurrentExpiry } from './occurrences';
+import {
+  findOccurrence,
+  findRecord,
+  isAnswered,
+  isCurrentExpiry,
+  occurrenceOfRecord,
+} from './occurrences';
 
 // Each rule returns the very schedule that it was given when the action is stale or repeated.
 
@@ -97,6 +103,34 @@ export function hide(schedule: Schedule, ref: OccurrenceRef, moment: Moment): Sc
   return withRecord(schedule, occurrence, { hiddenUntil });
 }
 
+/**
+ * The series may have been edited since the occurrence was answered or moved. Reopened, it must
+ * not ring at the old time, or for a dose or a day that the series no longer has.
+ */
+function inPresentSeries(schedule: Schedule, ref: OccurrenceRef, moment: Moment): Schedule {
+  const { reminder, doses } = schedule;
+  const record = findRecord(schedule, ref);
+  if (!record || reminder.kind === 'expiry') return schedule;
+  const occurrence = occurrenceOfRecord(record, moment);
+  const isAhead = occurrence.at > moment.now;
+  const step = findOccurrence(
+    { reminder: { ...reminder, status: 'active', dueAt: reminder.anchorAt }, doses, records: [] },
+    record,
+    moment,
+  );
+  if (step) {
+    const { scheduledAt } = step;
+    return record.dueAt === record.scheduledAt && (isAhead || step.at > moment.now)
+      ? withRecord(schedule, occurrence, { scheduledAt, dueAt: scheduledAt, dosage: step.dosage })
+      : schedule;
+  }
+  const hasItsDose = record.doseId === null || doses.some(({ id }) => id === record.doseId);
+  const isBeforeSeries = hasItsDose && record.scheduledAt < reminder.anchorAt;
+  return isAhead && !isBeforeSeries
+    ? withoutRecords(schedule, (other) => other === record)
+    : schedule;
+}
+
 /** Takes back an answer, a snooze or a move, in that order of what the occurrence has. */
 export function reopen(schedule: Schedule, ref: OccurrenceRef, moment: Moment): Schedule {
   const occurrence = findOccurrence(schedule, ref, moment);
@@ -125,7 +159,7 @@ export function reopen(schedule: Schedule, ref: OccurrenceRef, moment: Moment): 
     !records.some((record) => isLater(record) && record.outcome === 'done');
   return isLatestRenewal
     ? withExpiryOn(withoutRecords(reopened, isLater), occurrence.scheduledAt.slice(0, 10))
-    : reopened;
+    : inPresentSeries(reopened, ref, moment);
 }
 
 export function correctAmount(

@@ -2,14 +2,7 @@ import { takeFirst } from '@/shared/collections';
 import { dateOfStamp, instantOfStamp, type Moment, startOfDay, todayOf } from '@/shared/time';
 
 import type { OccurrenceRecord, Schedule } from '../model';
-import {
-  isUntouched,
-  recordAllDue,
-  recordMisses,
-  settle,
-  withoutRecords,
-  withReminder,
-} from './bookkeeping';
+import { recordAllDue, recordMisses, settle, withReminder } from './bookkeeping';
 import { draftOf, type ReminderDraft, scheduleOfDraft } from './draft';
 import { countsElapsedTime } from './interval';
 import {
@@ -59,23 +52,29 @@ function soleUnansweredStart(schedule: Schedule, moment: Moment): string | null 
     : key;
 }
 
-/** Whether an open record of the old series still stands for something in the new one. */
-function survivesRetiming(
+/** What an open record of the old series becomes in the new one, if it still stands for anything. */
+function carriedOver(
   record: OccurrenceRecord,
   old: Schedule,
   fresh: Schedule,
   moment: Moment,
-): boolean {
-  if (record.doseId !== null && !fresh.doses.some(({ id }) => id === record.doseId)) return false;
+): OccurrenceRecord[] {
+  if (record.doseId !== null && !fresh.doses.some(({ id }) => id === record.doseId)) return [];
   const successor = findOccurrence(fresh, record, moment);
   const hasCome = instantOfStamp(record.scheduledAt, moment.zone) <= moment.now;
-  if (!isUntouched(record)) return hasCome || successor !== null;
-  if (successor) return hasCome && successor.at <= moment.now;
-  // Left pending ahead of the series by "this and following".
-  return (
-    hasCome ||
-    (record.scheduledAt < old.reminder.anchorAt && record.scheduledAt < fresh.reminder.anchorAt)
-  );
+  if (!successor) {
+    // Left pending ahead of the series by "this and following".
+    const isBeforeSeries =
+      record.scheduledAt < old.reminder.anchorAt && record.scheduledAt < fresh.reminder.anchorAt;
+    return hasCome || isBeforeSeries ? [record] : [];
+  }
+  const isMoved = record.dueAt !== record.scheduledAt;
+  if (isMoved || (hasCome && successor.at <= moment.now)) return [record];
+  // A snoozed lead alert still rings, and the occurrence takes its new time.
+  const { scheduledAt } = successor;
+  return !hasCome && record.snoozedUntil !== null
+    ? [{ ...record, scheduledAt, dueAt: scheduledAt }]
+    : [];
 }
 
 function retime(before: Schedule, fresh: Schedule, moment: Moment): Schedule {
@@ -86,13 +85,11 @@ function retime(before: Schedule, fresh: Schedule, moment: Moment): Schedule {
   const corrected = startOf(old) === startOf(fresh) ? null : soleUnansweredStart(old, moment);
   const isExpiry = fresh.reminder.kind === 'expiry';
 
-  const { records } = withoutRecords(old, (record) => {
+  const records = old.records.flatMap((record) => {
     // An expiry typed back to a date that was once renewed is open again.
-    if (isExpiry && record.scheduledAt.startsWith(startOf(fresh))) return true;
-    return (
-      stepKey(record) === corrected ||
-      (isOpen(record) && !survivesRetiming(record, old, fresh, moment))
-    );
+    if (isExpiry && record.scheduledAt.startsWith(startOf(fresh))) return [];
+    if (stepKey(record) === corrected) return [];
+    return isOpen(record) ? carriedOver(record, old, fresh, moment) : [record];
   });
   const retimed = { ...fresh, records };
   if (corrected !== null) return begin(retimed, moment);
