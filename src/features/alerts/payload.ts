@@ -63,8 +63,14 @@ export function reminderIdsOf(notification: Pick<StoredNotification, 'payload'>)
   return [...new Set(listed.map(({ reminderId }) => reminderId))];
 }
 
+type Delivered = Pick<ShownNotification, 'payload' | 'deliveredAt' | 'mayBeEarly'>;
+
 /** An alarm may come hours late, or at another hour of the day after a journey. */
-function dateOfFiring(routine: RoutinePayload, deliveredAt: Instant, zone: string): DateKey {
+function dateOfFiring(
+  routine: RoutinePayload,
+  { deliveredAt, mayBeEarly }: Delivered,
+  zone: string,
+): DateKey {
   const candidatesIn = (where: string): { date: DateKey; delay: number }[] =>
     [0, -1, 1].map((days) => {
       const date = addDays(dateAt(deliveredAt, where), days);
@@ -75,19 +81,20 @@ function dateOfFiring(routine: RoutinePayload, deliveredAt: Instant, zone: strin
   // Lateness is far likelier than ringing early, which only a journey westwards brings.
   const isNear = ({ delay }: { delay: number }): boolean =>
     zone === routine.zone ? delay >= -6 * HOUR && delay < 18 * HOUR : Math.abs(delay) <= 12 * HOUR;
-  const found = [...here, ...candidatesIn(routine.zone)].find(isOnTime) ?? here.find(isNear);
+  // An alert held back while the phone was off must never answer the dose that is still to come.
+  const isLatest = ({ delay }: { delay: number }): boolean => delay >= 0;
+  const found =
+    [...here, ...candidatesIn(routine.zone)].find(isOnTime) ??
+    here.find(mayBeEarly ? isNear : isLatest);
   return found?.date ?? dateAt(deliveredAt, zone);
 }
 
 /** A repeating request names no date, so its occurrence follows from when it was delivered. */
-export function firingOf(
-  notification: Pick<ShownNotification, 'payload' | 'deliveredAt'>,
-  zone: string,
-): Firing | null {
+export function firingOf(notification: Delivered, zone: string): Firing | null {
   const payload = unpackPayload(notification);
   if (payload?.kind === 'single') return payload;
   if (payload?.kind !== 'routine') return null;
-  const date = dateOfFiring(payload, notification.deliveredAt, zone);
+  const date = dateOfFiring(payload, notification, zone);
   const scheduledAt = wallStamp(date, payload.time);
   return {
     at: instantAt(date, payload.time, zone),

@@ -70,17 +70,19 @@ export class InstalledApp {
     await this.inProcess(refillInBackground);
   }
 
-  /** The press arrives by every way that the platform has. `button` is null for the body. */
-  async press(delivery: Delivery, button: NotificationButton | null): Promise<void> {
+  /** The press arrives by every way that the platform has. False where it failed or died. */
+  async press(delivery: Delivery, button: NotificationButton | null): Promise<boolean> {
     const { response, opensApp, runsTask } = this.phone.press(delivery, button);
-    await this.inProcess(async (runtime, run) => {
+    const hasEnded = await this.inProcess(async (runtime, run) => {
       run.process.lastResponse = response;
       for (const listener of run.process.listeners) listener(response);
       await Promise.all([
         runsTask && answerInBackground(runtime, response),
         opensApp && wake(runtime, run),
       ]);
+      return true;
     });
+    return hasEnded ?? false;
   }
 
   private liveRun(): Run {

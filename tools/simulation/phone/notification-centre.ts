@@ -80,8 +80,14 @@ export class NotificationCentre {
   }
 
   /** Rings the alarm, and sets the next one of a repeating request from the present time. */
-  ring({ request, at }: { request: PhoneRequest; at: Instant }): void {
-    this.deliver(request, at);
+  ring({ request, at }: { request: PhoneRequest; at: Instant }, lateness: number): void {
+    const after = (now: Instant): Instant =>
+      nextFiring(request.trigger, { ...this.moment, now }, this.os) ?? Infinity;
+    // One that is overdue many times rings once, and stands for the latest time.
+    let dueAt = at;
+    while (request.trigger.kind === 'repeating' && after(dueAt) <= this.moment.now - lateness)
+      dueAt = after(dueAt);
+    this.deliver(request, dueAt);
     this.arm(request);
   }
 

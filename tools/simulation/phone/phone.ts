@@ -103,7 +103,7 @@ export class SimulatedPhone {
       const [alarm] = centre.alarms;
       if (!alarm || alarm.at + lateness > end) break;
       moment.now = Math.max(moment.now, alarm.at + lateness);
-      centre.ring(alarm);
+      centre.ring(alarm, lateness);
     }
     moment.now = end;
     return centre.deliveries.slice(seen);

@@ -40,7 +40,9 @@ function createAlertKeeper(runtime: Runtime): AlertKeeper {
     waiting = null;
     try {
       // What can be planned is planned, even where this cannot be written.
-      await withdrawFalseMisses(database).catch(console.warn);
+      await withdrawFalseMisses(database)
+        .catch(() => withdrawFalseMisses(database))
+        .catch(console.warn);
       await reconcile(runtime, memory, status.setState);
     } catch (error) {
       status.setState({ hasFailed: true });
@@ -128,4 +130,4 @@ export async function answerInBackground(runtime: Runtime, taskData: unknown): P
 
 /** The whole of the task that the system runs now and then. */
 export const refillInBackground = (runtime: Runtime): Promise<void> =>
-  alertKeeperOf(runtime).refresh();
+  alertKeeperOf(runtime).refresh('returning');

@@ -131,7 +131,11 @@ export async function reconcile(
   const test = testItems(memory.testAt, survey);
   const places = MOST_PENDING - awaitedIds.length - test.length;
   const { items, cover } = planAlerts(reminders.values(), moment, wording, places);
-  const mayBeDead = asked.rearm === 'opening' || lastRun?.hasExactAlarms !== hasExactAlarms;
+  // A clock that ran ahead leaves Android's repeating alarms waiting in that false future.
+  const mayBeDead =
+    asked.rearm === 'opening' ||
+    lastRun?.hasExactAlarms !== hasExactAlarms ||
+    lastRun.at > moment.now;
   const spare = [...awaitedIds, ...(mayBeDead ? [] : lateRepeatIds(items, shown, view))];
 
   try {

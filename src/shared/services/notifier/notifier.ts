@@ -43,6 +43,8 @@ export interface NotificationItem extends NotificationMessage {
 
 export interface ShownNotification extends StoredNotification {
   deliveredAt: Instant;
+  /** Android's alarms keep their instants on a journey, so one can ring before its time of day. */
+  mayBeEarly?: boolean;
 }
 
 export interface NotificationPress extends ShownNotification {

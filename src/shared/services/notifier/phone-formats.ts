@@ -63,6 +63,7 @@ export function storedOf({ identifier, content }: NotificationRequest): StoredNo
 export const shownOf = ({ request, date }: Notification, os: PhoneOs): ShownNotification => ({
   ...storedOf(request),
   deliveredAt: Math.round(os === 'ios' ? date * 1000 : date),
+  mayBeEarly: os === 'android',
 });
 
 export const pressOf = (response: NotificationResponse, os: PhoneOs): NotificationPress => ({

@@ -10,6 +10,7 @@ import {
 import { IMPORTANCE, type PhoneApi } from './phone-api';
 import { pressOf, shownOf, storedOf } from './phone-formats';
 import { createPhoneScheduling } from './phone-scheduling';
+import { withSecondTry } from './second-try';
 
 export type { PhoneApi, PhoneNotifications } from './phone-api';
 
@@ -21,7 +22,8 @@ const permissionOf = (status: NotificationPermissionsStatus): NotificationPermis
       ? 'undetermined'
       : 'denied';
 
-export function createPhoneNotifier(api: PhoneApi): Notifier {
+export function createPhoneNotifier(phone: PhoneApi): Notifier {
+  const api = { ...phone, notifications: withSecondTry(phone.notifications) };
   const { notifications, os, canScheduleExactAlarms } = api;
   // iOS never hands a press to the task, and may suspend the app before the press is saved.
   const answersInBackground = os === 'android' && api.hasBackgroundTasks;
