@@ -34,5 +34,6 @@ export * from './overlays/dialog';
 export * from './overlays/menus';
 export * from './overlays/sheet-host';
 export * from './overlays/toast';
+export * from './overlays/use-back-gesture';
 export * from './overlays/use-saving';
 export { openSheet } from './overlays/sheet-stack';

@@ -1,6 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { GUTTER } from '@/shared/theme';
 
@@ -8,9 +11,16 @@ import { GUTTER } from '@/shared/theme';
 const CONTENT_PADDING = { paddingHorizontal: GUTTER, paddingBottom: 96 };
 
 /** A screen's content, 12 points apart, which keeps the focused field above the keyboard. */
-export function ScreenScroll({ children }: { children: ReactNode }): ReactElement {
+export function ScreenScroll({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}): ReactElement {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={56}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ ...CONTENT_PADDING, gap: 12 }}
