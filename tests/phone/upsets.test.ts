@@ -81,6 +81,24 @@ describe.each(BOTH_SYSTEMS)('on %s', (os) => {
     expect(on.ringsUntil('2027-06-04T00:00')).toEqual(['2027-06-01T11:00', '2027-06-03T12:00']);
   });
 
+  test('a day left before a rescheduled series rings after a wrong clock is put right', async () => {
+    const on = await openOnPhone(os, '2027-06-01T07:00');
+    const reminderId = await on.add(repeating('2027-06-01T09:00', 1, 'day'));
+    const second = { reminderId, scheduledAt: '2027-06-02T09:00', doseId: null };
+    await on.write((writing) =>
+      rescheduleOccurrence(writing, second, {
+        date: '2027-06-05',
+        time: '09:00',
+        reach: 'following',
+      }),
+    );
+    for (const days of [30, -30]) {
+      on.phone.setClock(on.phone.moment.now + days * DAY);
+      await on.app.open();
+    }
+    expect(on.ringsUntil('2027-06-06T00:00')).toEqual(['2027-06-01T09:00', '2027-06-05T09:00']);
+  });
+
   test('a daily dose goes on when a clock that ran ahead is put right just after it', async () => {
     const on = await openOnPhone(os, '2027-06-01T07:00');
     await on.add(medicine('2027-06-01', ['08:00']));

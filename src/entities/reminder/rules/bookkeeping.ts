@@ -96,7 +96,7 @@ export const isMissedTooEarly = (record: OccurrenceRecord, moment: Moment): bool
   record.outcome === 'missed' && missedAt(occurrenceOfRecord(record, moment)) > moment.now;
 
 /** Nothing but the passing of time has happened to it. */
-export const isUntouched = (record: OccurrenceRecord): boolean =>
+const isUntouched = (record: OccurrenceRecord): boolean =>
   record.dueAt === record.scheduledAt && record.snoozedUntil === null;
 
 /**
@@ -114,7 +114,9 @@ export function withdrawFalseFuture(schedule: Schedule, moment: Moment): Schedul
 
   const records = schedule.records.flatMap((record): OccurrenceRecord[] => {
     if (!isMissedTooEarly(record, moment)) return [record];
-    if (!isUntouched(record) || instantOfStamp(record.dueAt, zone) <= now) {
+    // The series cannot make again what "this and following" left before its start.
+    const isPlainStep = isUntouched(record) && record.scheduledAt >= reminder.anchorAt;
+    if (!isPlainStep || instantOfStamp(record.dueAt, zone) <= now) {
       return [{ ...record, outcome: record.snoozedUntil === null ? 'pending' : 'snoozed' }];
     }
     dueAt = earlierOf(dueAt, record.scheduledAt);
