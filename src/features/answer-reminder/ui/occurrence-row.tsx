@@ -13,6 +13,8 @@ interface OccurrenceRowProps extends Partial<ItemRowProps> {
   occurrence: Occurrence | null;
   /** Opens the reminder on this very occurrence, and not on its current one. */
   isPinned?: boolean;
+  /** Names the buttons to a screen reader, where a reminder has several rows. */
+  spokenTitle?: string;
 }
 
 /** A reminder in any list: a tap opens it, and Done, Snooze and a long press answer it. */
@@ -20,6 +22,7 @@ export function OccurrenceRow({
   reminder,
   occurrence,
   isPinned,
+  spokenTitle = reminder.title,
   ...row
 }: OccurrenceRowProps): ReactElement {
   const answers = useAnswers();
@@ -38,7 +41,7 @@ export function OccurrenceRow({
         occurrence &&
         !isAnswered(occurrence) && (
           <QuickButtons
-            title={reminder.title}
+            title={spokenTitle}
             onDone={() => answers.done(reminder, occurrence)}
             onSnooze={
               reminder.status === 'paused' ? undefined : () => answers.snooze(reminder, occurrence)

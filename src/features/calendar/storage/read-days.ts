@@ -1,0 +1,131 @@
+import { and, count, getTableColumns, min, type SQL, sql } from 'drizzle-orm';
+
+import { readDebtsDue } from '@/entities/debt';
+import {
+  IS_FINAL,
+  isDueIn,
+  localDueDate,
+  type Occurrence,
+  occurrenceOfRecord,
+  occurrences,
+  readFinalOccurrences,
+  readTrackedReminders,
+  type TrackedReminder,
+  unsettledOccurrencesIn,
+} from '@/entities/reminder';
+import { readRentDays } from '@/entities/tenant';
+import { byTime, groupBy } from '@/shared/collections';
+import { isAmong, type Querying, type Reading } from '@/shared/services/database';
+import type { DateRange } from '@/shared/time';
+
+import type { CalendarFilter, DayItem, ItemsByDate, LedgerItem, Run } from '../model';
+import { debtItem, reminderItem, rentItem } from '../rules/items';
+import { unsettledRuns } from '../rules/runs';
+
+export async function readShownReminders(
+  reading: Reading,
+  filter: CalendarFilter | null,
+): Promise<TrackedReminder[]> {
+  const all = [...(await readTrackedReminders(reading)).values()];
+  return filter ? all.filter(({ reminder }) => filter.reminderIds.has(reminder.id)) : all;
+}
+
+/** In SQL, the history of those dates. The plus keeps SQLite on the index of dates. */
+export const isShownHistory = (
+  range: DateRange,
+  zone: string,
+  filter: CalendarFilter | null,
+): SQL | undefined =>
+  and(
+    isDueIn(range, zone),
+    IS_FINAL,
+    filter ? isAmong(sql`+${occurrences.reminderId}`, [...filter.reminderIds]) : undefined,
+  );
+
+async function readFinalRuns(
+  { sql: database, moment }: Querying,
+  range: DateRange,
+  filter: CalendarFilter | null,
+): Promise<Run[]> {
+  // Beside a lone min(), SQLite takes the other columns from the row that has it.
+  const rows = await database
+    .select({
+      record: getTableColumns(occurrences),
+      earliest: min(occurrences.dueAt),
+      count: count(),
+      amount: sql<number>`total(${occurrences.amount})`,
+    })
+    .from(occurrences)
+    .where(isShownHistory(range, moment.zone, filter))
+    .groupBy(localDueDate(range, moment.zone), occurrences.reminderId, occurrences.outcome);
+  return rows.map((row) => ({
+    first: occurrenceOfRecord(row.record, moment),
+    count: row.count,
+    amount: row.amount,
+  }));
+}
+
+/** Rent days and the due dates of open debts. */
+export async function readLedgerItems(
+  querying: Querying,
+  range: DateRange,
+  filter: CalendarFilter | null,
+): Promise<LedgerItem[]> {
+  const { moment } = querying;
+  const [rents, balances] = await Promise.all([
+    readRentDays(querying, range),
+    readDebtsDue(querying, range),
+  ]);
+  return [
+    ...rents
+      .filter(({ tenant }) => filter?.tenantIds.has(tenant.id) ?? true)
+      .map((rent) => rentItem(rent, moment)),
+    ...balances
+      .filter(({ debt }) => filter?.debtIds.has(debt.id) ?? true)
+      .flatMap((balance) =>
+        balance.debt.dueDate ? debtItem(balance, balance.debt.dueDate, moment) : [],
+      ),
+  ];
+}
+
+/** Everything that was and will be due on those dates, folded into one item a reminder a day. */
+export async function readDays(
+  reading: Reading,
+  range: DateRange,
+  filter: CalendarFilter | null,
+): Promise<ItemsByDate> {
+  const { moment } = reading;
+  const [shown, finalRuns, ledgerItems] = await Promise.all([
+    readShownReminders(reading, filter),
+    readFinalRuns(reading, range, filter),
+    readLedgerItems(reading, range, filter),
+  ]);
+  const historyOf = groupBy(finalRuns, ({ first }) => first.reminderId);
+  const items: DayItem[] = [...ledgerItems];
+  for (const tracked of shown) {
+    const history = historyOf.get(tracked.reminder.id);
+    const unsettled = unsettledRuns(tracked, moment, range);
+    const all = history ? history.concat(unsettled) : unsettled;
+    for (const [date, runs] of groupBy(all, ({ first }) => first.date)) {
+      items.push(reminderItem(tracked, date, runs, moment));
+    }
+  }
+  return groupBy(items, ({ date }) => date);
+}
+
+/** Every occurrence on those dates, of one reminder or of all, in order and none folded. */
+export async function readOccurrences(
+  reading: Reading,
+  range: DateRange,
+  reminderId?: string,
+): Promise<Occurrence[]> {
+  const isWanted = (id: string): boolean => reminderId === undefined || id === reminderId;
+  const history = await readFinalOccurrences(reading, range);
+  const unsettled = (await readShownReminders(reading, null))
+    .filter(({ reminder }) => isWanted(reminder.id))
+    .flatMap((tracked) => unsettledOccurrencesIn(tracked, reading.moment, range));
+  return history
+    .filter((occurrence) => isWanted(occurrence.reminderId))
+    .concat(unsettled)
+    .sort(byTime);
+}

@@ -1,0 +1,83 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { DEBTS_TOPIC } from '@/entities/debt';
+import { REMINDERS_TOPIC } from '@/entities/reminder';
+import { TENANTS_TOPIC } from '@/entities/tenant';
+import { CLOCK_TOPIC, useIsInView, useRuntime, useStored, useWording } from '@/shared/hooks';
+import type { DateKey, MonthKey } from '@/shared/time';
+
+import type { CalendarFilter, ItemsByDate } from '../model';
+import { gridDates } from '../rules/month';
+import {
+  type AgendaDay,
+  type Direction,
+  type Overdue,
+  readAgendaPage,
+  readOverdue,
+} from '../storage/read-agenda';
+import { readDays } from '../storage/read-days';
+
+const TOPICS = [REMINDERS_TOPIC, TENANTS_TOPIC, DEBTS_TOPIC, CLOCK_TOPIC];
+
+const keyOfFilter = (filter: CalendarFilter | null): string =>
+  JSON.stringify(filter && [[...filter.reminderIds], [...filter.tenantIds], [...filter.debtIds]]);
+
+export function useMonthDays(
+  month: MonthKey,
+  filter: CalendarFilter | null,
+): UseQueryResult<ItemsByDate> {
+  const range = gridDates(month, useWording().format.firstWeekday);
+  return useStored({
+    key: ['calendar-month', range, keyOfFilter(filter)],
+    topics: TOPICS,
+    read: (reading) => readDays(reading, range, filter),
+    keepsPrevious: true,
+  });
+}
+
+export const useOverdue = (filter: CalendarFilter | null): UseQueryResult<Overdue> =>
+  useStored({
+    key: ['agenda-overdue', keyOfFilter(filter)],
+    topics: TOPICS,
+    read: (reading) => readOverdue(reading, filter),
+    keepsPrevious: true,
+  });
+
+interface AgendaRequest {
+  start: DateKey;
+  direction: Direction;
+  filter: CalendarFilter | null;
+  /** A new one starts again from a single page. */
+  visit: number;
+  enabled?: boolean;
+}
+
+/** The days read so far, oldest first. */
+export function useAgendaDays({
+  start,
+  direction,
+  filter,
+  visit,
+  enabled = true,
+}: AgendaRequest): UseInfiniteQueryResult<AgendaDay[]> {
+  const { database } = useRuntime();
+  const isInView = useIsInView();
+  return useInfiniteQuery({
+    queryKey: ['agenda-days', start, direction, keyOfFilter(filter), visit],
+    queryFn: ({ pageParam }) =>
+      database.read((reading) => readAgendaPage(reading, pageParam, direction, filter)),
+    initialPageParam: start,
+    getNextPageParam: ({ next }) => next,
+    select: ({ pages }) =>
+      (direction === 'later' ? pages : [...pages].reverse()).flatMap(({ days }) => days),
+    meta: { topics: TOPICS },
+    enabled: enabled && isInView,
+    placeholderData: enabled ? keepPreviousData : undefined,
+    gcTime: 0,
+  });
+}
