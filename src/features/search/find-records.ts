@@ -1,10 +1,11 @@
 import { readTrackedReminders, REMINDERS_TOPIC } from '@/entities/reminder';
 import { readTenants } from '@/entities/tenant';
+import { readVehicles } from '@/entities/vehicle';
 import type { Runtime } from '@/shared/runtime';
 
 import { LEDGER_TOPICS, withIndex } from './live-index';
 import { type Query, tidyQuery } from './matching/query';
-import { recordOfReminder } from './records';
+import { recordsOfReminders } from './records';
 import { COMPARISONS, type Result, resultOf } from './results';
 
 export const SEARCHED_TOPICS = [REMINDERS_TOPIC, ...LEDGER_TOPICS];
@@ -34,14 +35,15 @@ export const findRecords = (runtime: Runtime, text: string): Promise<Findings> =
 /** Every reminder. It needs no index. */
 export const listReminders = ({ database }: Runtime): Promise<Findings> =>
   database.read(async (reading) => {
-    const results = [...(await readTrackedReminders(reading)).values()].map((tracked) =>
-      resultOf({ item: recordOfReminder(tracked), passages: [], penalty: 0 }, reading.moment),
+    const owners = { vehicles: await readVehicles(reading), tenants: await readTenants(reading) };
+    const results = recordsOfReminders(await readTrackedReminders(reading), owners).map((item) =>
+      resultOf({ item, passages: [], penalty: 0 }, reading.moment),
     );
     return {
       text: '',
       query: null,
       results: results.sort(COMPARISONS.due),
-      tenantIds: (await readTenants(reading)).map(({ id }) => id),
+      tenantIds: owners.tenants.map(({ id }) => id),
     };
   });
 

@@ -17,7 +17,7 @@ import type { Role, SearchText } from './matching/passage';
 
 /** Anything that a search can find. */
 export type SearchRecord = { id: string; title: string } & (
-  | { kind: 'reminder'; tracked: TrackedReminder }
+  | { kind: 'reminder'; tracked: TrackedReminder; ownerNames: string[] }
   | { kind: 'vehicle'; vehicle: Vehicle }
   | { kind: 'serviceLog'; log: ServiceLog; vehicleName: string }
   | { kind: 'tenant'; tenant: Tenant }
@@ -43,12 +43,22 @@ export const readLedgerRecords = async (querying: Querying): Promise<LedgerRecor
 /** A backup may give records of different kinds the same id. */
 export const keyOfRecord = ({ kind, id }: SearchRecord): string => `${kind}:${id}`;
 
-export const recordOfReminder = (tracked: TrackedReminder): SearchRecord => ({
-  kind: 'reminder',
-  id: tracked.reminder.id,
-  title: tracked.reminder.title,
-  tracked,
-});
+const namesOf = (named: { id: string; name: string }[]): Map<string | null, string> =>
+  new Map(named.map(({ id, name }) => [id, name]));
+
+export function recordsOfReminders(
+  reminders: TrackedReminders,
+  owners: Pick<LedgerRecords, 'vehicles' | 'tenants'>,
+): Extract<SearchRecord, { kind: 'reminder' }>[] {
+  const [vehicleNames, tenantNames] = [namesOf(owners.vehicles), namesOf(owners.tenants)];
+  return [...reminders.values()].map((tracked) => {
+    const { id, title, vehicleId, tenantId } = tracked.reminder;
+    const ownerNames = [vehicleNames.get(vehicleId), tenantNames.get(tenantId)].filter(
+      (name) => name !== undefined,
+    );
+    return { kind: 'reminder', id, title, tracked, ownerNames };
+  });
+}
 
 const textsAs = (role: Role, ...texts: (string | undefined)[]): SearchText[] =>
   [...new Set(texts)].flatMap((text) => (text ? [{ role, text }] : []));
@@ -59,9 +69,7 @@ export function* searchableRecords(
   ledgers: LedgerRecords,
   language: Language,
 ): Generator<[SearchRecord, SearchText[]]> {
-  const namesOf = (named: { id: string; name: string }[]): Map<string | null, string> =>
-    new Map(named.map(({ id, name }) => [id, name]));
-  const [vehicleNames, tenantNames] = [namesOf(ledgers.vehicles), namesOf(ledgers.tenants)];
+  const vehicleNames = namesOf(ledgers.vehicles);
   const servicesOf = groupBy(ledgers.services, ({ vehicleId }) => vehicleId);
   const categoryNames = new Map(
     CATEGORIES.map((category) => [
@@ -70,16 +78,16 @@ export function* searchableRecords(
     ]),
   );
 
-  for (const tracked of reminders.values()) {
-    const { category, notes, vehicleId, tenantId } = tracked.reminder;
+  for (const record of recordsOfReminders(reminders, ledgers)) {
+    const { tracked, ownerNames } = record;
+    const { category, notes } = tracked.reminder;
     const details = textsAs(
       'detail',
-      vehicleNames.get(vehicleId),
-      tenantNames.get(tenantId),
+      ...ownerNames,
       ...tracked.doses.map(({ dosage }) => dosage),
       ...(categoryNames.get(category) ?? []),
     );
-    yield [recordOfReminder(tracked), [...details, ...textsAs('notes', notes)]];
+    yield [record, [...details, ...textsAs('notes', notes)]];
   }
   for (const vehicle of ledgers.vehicles) {
     const services = (servicesOf.get(vehicle.id) ?? []).map(({ name }) => name);

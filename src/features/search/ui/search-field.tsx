@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { useRuntime, useWording } from '@/shared/hooks';
+import { useIsCramped } from '@/shared/theme';
 import { fieldBoxClasses, Icon, IconButton, TextEntry } from '@/shared/ui';
 
 import { prepareSearch } from '../find-records';
@@ -27,6 +28,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement | null {
   const runtime = useRuntime();
   const { t } = useWording();
+  const isCramped = useIsCramped();
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -46,7 +48,7 @@ export function SearchField({
       <TextEntry
         ref={input}
         aria-label={t('search.field')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(isCramped ? 'search.field' : 'search.placeholder')}
         value={value}
         onChangeText={onChange}
         onFocus={() => {
