@@ -24,7 +24,7 @@ export function ledgerLookOf(
     case 'serviceLog':
       return {
         ...CATEGORY_LOOKS.vehicle,
-        icon: 'build',
+        icon: 'construct',
         facts: [format.date(record.log.date, 'dayMonthYear'), record.vehicleName],
         value: format.money(record.log.cost),
         onPress: () => openScreen('VehicleDetail', { vehicleId: record.log.vehicleId }),
@@ -32,22 +32,21 @@ export function ledgerLookOf(
     case 'tenant':
       return {
         ...CATEGORY_LOOKS.rental,
-        icon: 'person',
-        facts: [t('search.record.rent', { amount: format.money(record.tenant.monthlyRent) })],
+        facts: [t('search.monthlyRent', { amount: format.money(record.tenant.monthlyRent) })],
         valueDetail: isEnded && t('reminder.state.ended'),
         onPress: () => openScreen('TenantLedger', { tenantId: record.id }),
       };
     case 'debt': {
       const { debt, outstanding } = record.balance;
       return {
-        icon: 'wallet',
-        tone: 'slate',
+        icon: 'cash',
+        tone: 'teal',
         facts: [
-          t(`search.record.${debt.direction}`),
-          debt.dueDate && t('reminder.wasDue', { time: format.date(debt.dueDate, 'dayMonthYear') }),
+          t(`debts.direction.${debt.direction}`),
+          debt.dueDate && t('ledgers.due', { date: format.date(debt.dueDate, 'dayMonthYear') }),
         ],
         value: format.money(isEnded ? debt.principal : outstanding),
-        valueDetail: isEnded && t('search.record.settled'),
+        valueDetail: isEnded && t('debts.status.settled'),
         onPress: () => openScreen('DebtDetail', { debtId: record.id }),
       };
     }
