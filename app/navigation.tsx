@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AlertHealthScreen } from '@/screens/alert-health';
@@ -20,6 +20,7 @@ import { StatisticsEntriesScreen, StatisticsScreen } from '@/screens/statistics'
 import { TemplatePickerScreen } from '@/screens/template-picker';
 import { TenantLedgerScreen } from '@/screens/tenant-ledger';
 import { VehicleDetailScreen } from '@/screens/vehicle-detail';
+import { useIsInView } from '@/shared/hooks';
 import { rootNavigator, type Routes, type ScreenProps, type Tab, TABS } from '@/shared/navigation';
 import { usePalette, useScheme } from '@/shared/theme';
 import { BottomTabs } from '@/widgets/bottom-tabs';
@@ -55,13 +56,23 @@ const FIRST_SCREENS: Record<Tab, keyof Routes> = {
 const Tabs = createBottomTabNavigator<Record<Tab, undefined>>();
 const Stack = createStackNavigator<Routes>();
 
+/**
+ * A browser gives a detached screen no size, and its list then forgets how far it was scrolled. So
+ * there a covered screen stays attached, and this keeps it out of sight and of the keyboard's reach.
+ */
+function HiddenWhileCovered({ children }: { children: ReactElement }): ReactElement {
+  return <View className={`flex-1 ${useIsInView() ? '' : 'web:invisible'}`}>{children}</View>;
+}
+
 function TabStack({ tab }: { tab: Tab }): ReactElement {
   const isStill = useReducedMotion() || Platform.OS === 'web';
   return (
     <Stack.Navigator
       initialRouteName={FIRST_SCREENS[tab]}
+      screenLayout={({ children }) => <HiddenWhileCovered>{children}</HiddenWhileCovered>}
       screenOptions={{
         headerShown: false,
+        ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
         cardStyle: { flex: 1 },
         animation: isStill ? 'none' : 'default',
       }}
