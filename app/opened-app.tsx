@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { InPageAlerts, PressFollower } from '@/features/alerts/ui';
+import { useFileSweeping } from '@/features/attachments/ui';
 import { OnboardingScreen } from '@/screens/onboarding';
 import { createQueryClient, RuntimeContext } from '@/shared/hooks';
 import type { Runtime } from '@/shared/runtime';
@@ -27,6 +28,7 @@ export function OpenedApp({ runtime }: { runtime: Runtime }): ReactElement {
     };
   }, runtime.wording);
   useLifecycle(runtime, queries);
+  useFileSweeping(runtime.database);
 
   return (
     <RuntimeContext value={runtime}>

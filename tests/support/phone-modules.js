@@ -24,6 +24,9 @@ jest.mock('expo-intent-launcher', () => ({
   startActivityAsync: jest.fn(async () => ({})),
   ActivityAction: {},
 }));
+jest.mock('@/shared/services/attachment-files/device', () => ({
+  attachmentFiles: require('./memory-files').createMemoryFiles(),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Nothing has a size here, so lists are told that a screenful of rows fits.

@@ -1,6 +1,9 @@
 import { type FieldErrors, get } from 'react-hook-form';
 import type { ScrollView, View } from 'react-native';
 
+/** Leaves the field before it in view, so that the person keeps their place. */
+const ROOM_ABOVE = 160;
+
 type Holder<Held> = (held: Held | null) => void;
 
 /** Scrolls to the topmost error. Focus alone misses a picker, and a field that already has it. */
@@ -29,7 +32,7 @@ export function createErrorFinder(): ErrorFinder {
         if (!content || !get(errors, path)) continue;
         view?.measureLayout(content, (_, top) => {
           topmost = Math.min(topmost, top);
-          scroller?.scrollTo({ y: Math.max(0, topmost - 8), animated: false });
+          scroller?.scrollTo({ y: Math.max(0, topmost - ROOM_ABOVE), animated: false });
         });
       }
     },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CATEGORIES, REMINDER_KINDS, type ReminderKind } from '@/entities/reminder';
 import { CATEGORY_LOOKS } from '@/entities/reminder/ui';
+import { AttachmentFields } from '@/features/attachments/ui';
 import { useToday, useWording } from '@/shared/hooks';
 import {
   AmountField,
@@ -91,6 +92,7 @@ export function ReminderForm({ state }: { state: ReminderFormState }): ReactElem
             multiline
           />
         </View>
+        <AttachmentFields edits={state.attachments} />
         {editing.stored && (
           <Button
             look="danger"

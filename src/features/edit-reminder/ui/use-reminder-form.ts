@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { type Control, type UseFormReturn, useFormState } from 'react-hook-form';
 
+import { changeAttachments } from '@/entities/attachment';
 import {
   deleteReminders,
   describeDate,
   type ReminderDraft,
   type Schedule,
 } from '@/entities/reminder';
+import { type AttachmentEdits, useAttachmentEdits } from '@/features/attachments/ui';
 import { useRuntime, useWording } from '@/shared/hooks';
 import type { Wording } from '@/shared/i18n';
 import { type Moment, timeAt, todayOf } from '@/shared/time';
@@ -23,6 +25,7 @@ export type ReminderControl = Control<ReminderInput, unknown, ReminderDraft>;
 export interface ReminderFormState {
   editing: Editing;
   form: UseFormReturn<ReminderInput, unknown, ReminderDraft>;
+  attachments: AttachmentEdits;
   errorFinder: ErrorFinder;
   submit(): Promise<void>;
   remove(): Promise<void>;
@@ -52,18 +55,21 @@ export function useReminderForm(
   const { save } = useSaving();
   const form = useTypedForm(reminderRules(editing, wording, clock), initial);
   const { isDirty } = useFormState({ control: form.control });
-  const allowLeaving = useLeaveGuard(isDirty);
+  const attachments = useAttachmentEdits(stored?.reminder.id ?? null);
+  const allowLeaving = useLeaveGuard(isDirty || attachments.hasChanges);
   const [errorFinder] = useState(createErrorFinder);
   // The screen can still be pressed while it slides away.
   const [isFinished, setIsFinished] = useState(false);
 
   const store = async (draft: ReminderDraft): Promise<void> => {
     const changed = changedFields(form.getValues(), initial);
-    const { isSaved, result } = await save((writing) =>
-      stored
+    const { isSaved, result } = await save(async (writing) => {
+      const schedule = await (stored
         ? saveChangedFields(writing, stored.reminder.id, draft, changed)
-        : saveNewReminder(writing, draft),
-    );
+        : saveNewReminder(writing, draft));
+      await changeAttachments(writing, schedule.reminder.id, attachments.changes);
+      return schedule;
+    });
     if (!isSaved) return;
     setIsFinished(true);
     analytics.track('reminder_saved');
@@ -89,5 +95,5 @@ export function useReminderForm(
   const submit = async (): Promise<void> => {
     if (!isFinished) await form.handleSubmit(store, errorFinder.reveal)();
   };
-  return { editing, form, errorFinder, submit, remove };
+  return { editing, form, attachments, errorFinder, submit, remove };
 }

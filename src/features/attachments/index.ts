@@ -1,0 +1,2 @@
+export * from './staging';
+export * from './sweeping';
