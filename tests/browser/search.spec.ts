@@ -64,3 +64,21 @@ test('the list sorts, and keeps its place through a visit to a record', async ({
   await app.tap('Back');
   await expect.poll(() => row.boundingBox()).toEqual(place);
 });
+
+test('the agenda and the calendar share the text and the filters', async ({ app, page }) => {
+  await app.openTab('Reminders');
+  await app.choose('Calendar');
+  await expect(app.field('Search')).toBeHidden();
+  await app.tap('Search and filter');
+  await expect(app.field('Search')).toBeFocused();
+  await page.keyboard.type('passport');
+  await expect(app.row('Metformin')).toHaveCount(0);
+
+  await app.choose('Agenda');
+  await expect(app.row(/./)).toHaveText([/Passport/]);
+  await app.tap('Clear the search');
+  await app.choose('Pets 1');
+  await expect(app.row('Deworming').first()).toBeVisible();
+  await app.choose('List');
+  await expect(app.row(/./)).toHaveText([/Deworming/]);
+});

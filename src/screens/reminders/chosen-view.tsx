@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { NO_FILTERS } from '@/features/search';
+import { AgendaView, CalendarView } from '@/features/calendar/ui';
+import { idsToKeep, NO_FILTERS } from '@/features/search';
 import {
   CloseMatchCaption,
   RecentSearchChips,
@@ -29,6 +30,7 @@ export function ChosenView({
 }: ChosenViewProps): ReactElement {
   const { t } = useWording();
   const { findings, filters, sort, setFilters, type } = search;
+  const kept = findings.data ? idsToKeep(findings.data, filters) : null;
   const header = (
     <View>
       {children}
@@ -37,6 +39,10 @@ export function ChosenView({
     </View>
   );
 
+  if (view !== 'list' && !findings.isError) {
+    const DatedView = view === 'calendar' ? CalendarView : AgendaView;
+    return <DatedView filter={kept} header={header} />;
+  }
   return (
     <>
       <WhenLoaded query={findings}>

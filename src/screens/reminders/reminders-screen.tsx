@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { TodayButton } from '@/features/calendar/ui';
 import { isFiltering } from '@/features/search';
 import { FilterChips, SearchField, SortButton, useSearch } from '@/features/search/ui';
 import { useIsInView, useRuntime, useSetting, useWording } from '@/shared/hooks';
@@ -71,6 +72,7 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>): ReactEleme
           )
         ) : (
           <>
+            <TodayButton />
             {!showsSearch && (
               <IconButton icon="search" label={t('search.open')} onPress={openSearch} />
             )}
