@@ -1,9 +1,10 @@
 import { recordAllMisses, REMINDERS_TOPIC } from '@/entities/reminder';
 import { alertKeeperOf } from '@/features/alerts';
+import { finishRestore } from '@/features/backup';
 import type { Runtime } from '@/shared/runtime';
 
 /** Housekeeping that runs once at each start, in this order, when the alerts have been armed. */
-const START_UP_JOBS: ((runtime: Runtime) => Promise<unknown>)[] = [];
+const START_UP_JOBS: ((runtime: Runtime) => Promise<unknown>)[] = [finishRestore];
 
 /** What the opened app does apart from its screens. Tests and `replay` drive the same object. */
 export interface Lifecycle {

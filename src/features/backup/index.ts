@@ -1,5 +1,3 @@
-export type { Backup } from './model';
-export { checkBackupSize } from './reading/faults';
 export { parseBackup } from './reading/parse-backup';
 export { finishRestore, restoreBackup } from './restore';
 export { writeBackup } from './write-backup';

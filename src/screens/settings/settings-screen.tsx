@@ -10,6 +10,8 @@ import {
   UsageStatisticsRow,
   WeekStartRow,
 } from '@/features/change-settings/ui';
+import { ExportRow } from '@/features/export-csv/ui';
+import { FeedbackRow } from '@/features/send-feedback/ui';
 import { useRuntime, useWording } from '@/shared/hooks';
 import { GroupHeading, MenuGroup, MenuRow, Screen, ScreenScroll, Text } from '@/shared/ui';
 
@@ -54,6 +56,7 @@ export function SettingsScreen(): ReactElement {
           <MenuGroup>
             <BackUpRow />
             <RestoreRow />
+            <ExportRow />
           </MenuGroup>
         </Group>
         <Group heading={t('settings.groups.privacy')} footnote={t('settings.usage.footnote')}>
@@ -63,6 +66,7 @@ export function SettingsScreen(): ReactElement {
         </Group>
         <Group heading={t('settings.groups.about')}>
           <MenuGroup>
+            <FeedbackRow />
             <MenuRow
               icon="information-circle"
               tone="slate"
