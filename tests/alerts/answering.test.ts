@@ -253,9 +253,10 @@ test('a refill that fails is reported, and tried again the next minute', async (
   const app = await runApp('2027-06-01T08:00');
   const { status } = alertKeeperOf(app.runtime);
   jest.spyOn(console, 'warn').mockImplementation();
-  jest.spyOn(app.notifier, 'schedule').mockRejectedValueOnce(new Error('refused'));
+  const schedule = jest.spyOn(app.notifier, 'schedule').mockRejectedValue(new Error('refused'));
   await app.add(expiring('2027-07-01'));
   expect(status.getState().hasFailed).toBe(true);
+  schedule.mockRestore();
   await app.lifecycle.tick();
   expect([status.getState().hasFailed, app.pendingTimes().length]).toEqual([false, 5]);
 });

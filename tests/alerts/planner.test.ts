@@ -157,6 +157,7 @@ describe('repeating requests', () => {
 
   test.each([
     ['hours late, past midnight', '23:30', '2027-01-07T03:00', 'Asia/Kolkata', '2027-01-06T23:30'],
+    ['a day late', '20:00', '2027-01-07T19:30', 'Asia/Kolkata', '2027-01-06T20:00'],
     ['early, after flying west', '08:00', '2027-01-06T03:30', 'Europe/Paris', '2027-01-06T08:00'],
     ['across the date line', '08:00', '2027-01-05T16:30', 'Pacific/Honolulu', '2027-01-06T08:00'],
   ])('one delivered %s names its own day', (_, time, delivered, zone, scheduledAt) => {

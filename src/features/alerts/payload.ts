@@ -10,6 +10,8 @@ import {
   type Stamp,
   type TimeOfDay,
   wallStamp,
+  type Weekday,
+  weekdayOf,
 } from '@/shared/time';
 
 /** An occurrence as it stood when its alert was written. */
@@ -23,6 +25,8 @@ export interface Subject extends OccurrenceRef {
 interface RoutinePayload {
   kind: 'routine';
   time: TimeOfDay;
+  /** Null for every day. */
+  weekday: Weekday | null;
   zone: string;
   members: Pick<OccurrenceRef, 'reminderId' | 'doseId'>[];
 }
@@ -65,27 +69,25 @@ export function reminderIdsOf(notification: Pick<StoredNotification, 'payload'>)
 
 type Delivered = Pick<ShownNotification, 'payload' | 'deliveredAt' | 'mayBeEarly'>;
 
-/** An alarm may come hours late, or at another hour of the day after a journey. */
+/** An alarm may come days late, or at another hour of the day after a journey. */
 function dateOfFiring(
   routine: RoutinePayload,
   { deliveredAt, mayBeEarly }: Delivered,
   zone: string,
 ): DateKey {
-  const candidatesIn = (where: string): { date: DateKey; delay: number }[] =>
-    [0, -1, 1].map((days) => {
-      const date = addDays(dateAt(deliveredAt, where), days);
-      return { date, delay: deliveredAt - instantAt(date, routine.time, where) };
-    });
-  const here = candidatesIn(zone);
-  const isOnTime = ({ delay }: { delay: number }): boolean => delay >= 0 && delay < 2 * HOUR;
-  // Lateness is far likelier than ringing early, which only a journey westwards brings.
-  const isNear = ({ delay }: { delay: number }): boolean =>
-    zone === routine.zone ? delay >= -6 * HOUR && delay < 18 * HOUR : Math.abs(delay) <= 12 * HOUR;
-  // An alert held back while the phone was off must never answer the dose that is still to come.
-  const isLatest = ({ delay }: { delay: number }): boolean => delay >= 0;
-  const found =
-    [...here, ...candidatesIn(routine.zone)].find(isOnTime) ??
-    here.find(mayBeEarly ? isNear : isLatest);
+  const { time, weekday } = routine;
+  const latestFirstIn = (where: string): { date: DateKey; delay: number }[] =>
+    [1, 0, -1, -2, -3, -4, -5, -6, -7]
+      .map((days) => addDays(dateAt(deliveredAt, where), days))
+      .filter((date) => weekday === null || weekdayOf(date) === weekday)
+      .map((date) => ({ date, delay: deliveredAt - instantAt(date, time, where) }));
+  const here = latestFirstIn(zone);
+  const onTime = [...here, ...latestFirstIn(routine.zone)].find(
+    ({ delay }) => delay >= 0 && delay < 2 * HOUR,
+  );
+  // Only a journey makes it ring early. Otherwise it must never stand for a dose still to come.
+  const earliest = mayBeEarly ? (zone === routine.zone ? -6 : -12) * HOUR : 0;
+  const found = onTime ?? here.find(({ delay }) => delay >= earliest);
   return found?.date ?? dateAt(deliveredAt, zone);
 }
 

@@ -54,13 +54,14 @@ export function itemOf(request: Request, zone: string, wording: Wording): Notifi
       trigger: { kind: 'once', at, wall: wallStampOf(request, zone) },
     };
   }
+  const weekday = repeat.kind === 'weekly' ? repeat.weekday : null;
   const members = inListOrder(announced).map(({ occurrence: { reminderId, doseId } }) => ({
     reminderId,
     doseId,
   }));
   return {
     ...alertMessage(id, announced, at, zone, wording),
-    payload: packPayload({ kind: 'routine', time: repeat.time, zone, members }),
+    payload: packPayload({ kind: 'routine', time: repeat.time, weekday, zone, members }),
     trigger: { ...repeat, at },
   };
 }

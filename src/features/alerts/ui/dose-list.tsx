@@ -6,7 +6,7 @@ import { CATEGORY_LOOKS, DueLine } from '@/entities/reminder/ui';
 import { useAnswers } from '@/features/answer-reminder/ui';
 import { CLOCK_TOPIC, useStored, useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
-import { IconButton, ItemRow, QuickButtons, Span, WhenLoaded } from '@/shared/ui';
+import { Button, IconButton, ItemRow, QuickButtons, Span, Text, WhenLoaded } from '@/shared/ui';
 
 import { findAlerted } from '../keeping/find-alerted';
 import type { Announced } from '../messages';
@@ -57,8 +57,14 @@ function DoseRow({ reminder, occurrence }: Announced): ReactElement {
   );
 }
 
-/** The doses of one alert, each answered by itself. A tap on a row offers Skip and Reschedule. */
-export function DoseList({ subjects }: { subjects: Subject[] }): ReactElement {
+interface DoseListProps {
+  subjects: Subject[];
+  onClose(): void;
+}
+
+/** The doses of one alert, each answered by itself. */
+export function DoseList({ subjects, onClose }: DoseListProps): ReactElement {
+  const { t } = useWording();
   const query = useStored({
     key: ['alerted-doses', ...subjects.map(occurrenceKey)],
     topics: [REMINDERS_TOPIC, CLOCK_TOPIC],
@@ -71,6 +77,13 @@ export function DoseList({ subjects }: { subjects: Subject[] }): ReactElement {
           {doses.map((dose) => (
             <DoseRow key={occurrenceKey(dose.occurrence)} {...dose} />
           ))}
+          {/* Tall enough for the toast, whose Undo must not land on the next dose's Done. */}
+          <View className="min-h-16 justify-center">
+            <Text size="small" tone="soft" className="text-center">
+              {t('alerts.dosesHelp')}
+            </Text>
+          </View>
+          <Button look="outlined" label={t('common.ok')} onPress={onClose} />
         </View>
       )}
     </WhenLoaded>

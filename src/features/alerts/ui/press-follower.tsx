@@ -63,7 +63,7 @@ function useFollowUp(): (outcome: PressOutcome) => Promise<void> {
     } else if (kind === 'open') {
       await openSheet({
         title: t('alerts.doses'),
-        content: () => <DoseList subjects={subjects} />,
+        content: (close) => <DoseList subjects={subjects} onClose={close} />,
       });
     }
     if (kind === 'reschedule') await rescheduleEach(subjects);
