@@ -99,6 +99,14 @@ describe.each(BOTH_SYSTEMS)('on %s', (os) => {
     expect(on.ringsUntil('2027-06-06T00:00')).toEqual(['2027-06-01T09:00', '2027-06-05T09:00']);
   });
 
+  test('Done on an alert that a jump of the clock set off leaves the coming dose pending', async () => {
+    const on = await openOnPhone(os, '2027-06-01T19:07');
+    const id = await on.add(medicine('2027-06-01', ['20:00']));
+    on.phone.process?.kill();
+    await on.app.press(on.phone.setClock(on.phone.moment.now + DAY)[0]!, 'done');
+    expect(await on.history(id)).toEqual(['2027-06-01T20:00 done']);
+  });
+
   test('a daily dose goes on when a clock that ran ahead is put right just after it', async () => {
     const on = await openOnPhone(os, '2027-06-01T07:00');
     await on.add(medicine('2027-06-01', ['08:00']));

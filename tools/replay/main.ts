@@ -10,6 +10,9 @@ function explain(error: unknown): unknown {
   return error instanceof UsageError ? error.message : error;
 }
 
+// A reader such as `head` may leave before the end.
+process.stdout.on('error', () => process.exit());
+
 // The process ends by itself, since process.exit() would cut off what a pipe has not yet taken.
 replay(process.argv.slice(2), process.env.TZ || Intl.DateTimeFormat().resolvedOptions().timeZone)
   .then((output) => process.stdout.write(output))

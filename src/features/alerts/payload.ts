@@ -4,9 +4,11 @@ import {
   addDays,
   dateAt,
   type DateKey,
+  DAY,
   HOUR,
   type Instant,
   instantAt,
+  MINUTE,
   type Stamp,
   type TimeOfDay,
   wallStamp,
@@ -87,7 +89,11 @@ function dateOfFiring(
   );
   // Only a journey makes it ring early. Otherwise it must never stand for a dose still to come.
   const earliest = mayBeEarly ? (zone === routine.zone ? -6 : -12) * HOUR : 0;
-  const found = onTime ?? here.find(({ delay }) => delay >= earliest);
+  // Zones differ by quarters of an hour, while a clock that is set ahead rings it at any minute.
+  const isByJourney = (delay: number): boolean =>
+    zone !== routine.zone || (delay + DAY) % (15 * MINUTE) < MINUTE;
+  const found =
+    onTime ?? here.find(({ delay }) => delay >= 0 || (delay >= earliest && isByJourney(delay)));
   return found?.date ?? dateAt(deliveredAt, zone);
 }
 

@@ -60,9 +60,15 @@ export class Judge {
     return this.views.length === 1 && !this.wasKilledMidway;
   }
 
-  /** Alarms that are running late keep their places. */
+  /** An alarm that may only be late keeps its place for two hours, since a dead one looks the same. */
   private get awaitedCount(): number {
-    return this.expected.filter(({ rings }) => rings === 0).length;
+    const { centre, moment } = this.phone;
+    return centre.pending.filter(
+      ({ trigger }) =>
+        trigger.kind === 'instant' &&
+        trigger.at <= moment.now &&
+        trigger.at >= moment.now - 2 * HOUR,
+    ).length;
   }
 
   /** The app has run to its end, so from now on nothing that went before is an excuse. */

@@ -7,8 +7,8 @@ import { nextFiring, type Trigger } from './triggers';
 
 export const IOS_REQUEST_LIMIT = 64;
 /** The fewest that an Android tray is known to hold. */
-export const ANDROID_TRAY_LIMIT = 24;
-export const BLOCKED_IMPORTANCE = 2;
+const ANDROID_TRAY_LIMIT = 24;
+const BLOCKED_IMPORTANCE = 2;
 
 export interface PhoneRequest {
   id: string;
