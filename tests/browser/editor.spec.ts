@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 
+import household from '../cases/household.json';
 import { type App, expect, test } from './app';
 import { fillFields, finishOnboarding, openTemplate, saveReminder } from './editor';
+import { restoreThroughSettings } from './restore';
 
 const PHOTO = { name: 'front.png', mimeType: 'image/png', buffer: readFileSync('assets/icon.png') };
 const pdf = (name: string, bytes: number) => ({
@@ -95,4 +97,27 @@ test('a missing file says so', async ({ app, page }) => {
   await storedFiles(app, 'clear');
   await app.tap(/^front\.png/);
   await expect(page.getByRole('main').getByText(/This file is missing/)).toBeVisible();
+});
+
+test('a document added from a vehicle is linked to it, and comes back there', async ({ app }) => {
+  await app.open();
+  await restoreThroughSettings(app, { vehicles: household.vehicles, tenants: household.tenants });
+  await app.openTab('Garage');
+  await app.tap(/Swift/);
+  await app.tap('Add document');
+  await expect(app.view.getByRole('heading', { level: 2 }).first()).toHaveText('Vehicle');
+  await app.tap('Pollution certificate');
+  await expect(app.button('Vehicle: Swift · KA 01 AB 1234')).toBeVisible();
+  await app.tap('Tenant: None');
+  await app.choose('Flat 2B tenant');
+  await expect(app.button('Tenant: Flat 2B tenant')).toBeVisible();
+
+  await fillFields(app, { 'Expiry date': '1 July 2027' });
+  await app.tap('Other');
+  await fillFields(app, { 'Days before': '45' });
+  await app.tap('Add alert');
+  await expect(app.page.getByTestId('outlook')).toContainText(/17 May.*45 days before/);
+  await saveReminder(app);
+  await expect(app.row('Pollution certificate')).toBeVisible();
+  await expect(app.button('Add document')).toBeVisible();
 });

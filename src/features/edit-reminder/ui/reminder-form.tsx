@@ -41,7 +41,7 @@ export function ReminderForm({ state }: { state: ReminderFormState }): ReactElem
 
   return (
     <ScreenScroll ref={scroller}>
-      <View ref={content} collapsable={false} className="gap-4">
+      <View ref={content} collapsable={false} className="gap-4 pt-2">
         <View ref={place('title')} collapsable={false}>
           <Bound
             as={TextField}
