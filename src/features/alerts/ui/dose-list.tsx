@@ -6,7 +6,16 @@ import { CATEGORY_LOOKS, DueLine } from '@/entities/reminder/ui';
 import { useAnswers } from '@/features/answer-reminder/ui';
 import { CLOCK_TOPIC, useStored, useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
-import { Button, IconButton, ItemRow, QuickButtons, Span, Text, WhenLoaded } from '@/shared/ui';
+import {
+  Button,
+  IconButton,
+  ItemRow,
+  oncePerTap,
+  QuickButtons,
+  Span,
+  Text,
+  WhenLoaded,
+} from '@/shared/ui';
 
 import { findAlerted } from '../keeping/find-alerted';
 import type { Announced } from '../messages';
@@ -35,7 +44,7 @@ function DoseRow({ reminder, occurrence }: Announced): ReactElement {
           <IconButton
             icon="arrow-undo-outline"
             label={`${t('common.undo')}: ${title}`}
-            onPress={() => answers.reopen(reminder, occurrence)}
+            onPress={oncePerTap(() => answers.reopen(reminder, occurrence))}
           />
         }
       />
