@@ -23,7 +23,9 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>): ReactEleme
   const view = useSetting('remindersView');
   const search = useSearch();
   const isCramped = useIsCramped();
-  const pinsFilters = useWindowDimensions().height >= LOWEST_FOR_PINNED_FILTERS && !isCramped;
+  const { height } = useWindowDimensions();
+  // The agenda pins its own headings, which would cover filters that scroll with it.
+  const pinsFilters = !isCramped && (height >= LOWEST_FOR_PINNED_FILTERS || view === 'agenda');
 
   // From the first touch of the field until the person goes elsewhere.
   const [isSearching, setIsSearching] = useState(false);
@@ -72,7 +74,7 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>): ReactEleme
           )
         ) : (
           <>
-            <TodayButton />
+            {!isCramped && <TodayButton />}
             {!showsSearch && (
               <IconButton icon="search" label={t('search.open')} onPress={openSearch} />
             )}
@@ -94,6 +96,7 @@ export function RemindersScreen({ route }: ScreenProps<'Reminders'>): ReactEleme
       </View>
       <ChosenView view={view} search={search} offersRecent={isSearching && search.typed === ''}>
         {isCramped && viewSwitch}
+        {isCramped && view !== 'list' && <TodayButton />}
         {!pinsFilters && filterChips}
       </ChosenView>
     </Screen>
