@@ -47,17 +47,22 @@ async function readFinalRuns(
   range: DateRange,
   filter: CalendarFilter | null,
 ): Promise<Run[]> {
-  // Beside a lone min(), SQLite takes the other columns from the row that has it.
-  const rows = await database
+  // Beside a lone min(), SQLite takes the rowid from the row that has it. Only that row is read whole.
+  const runs = database
     .select({
-      record: getTableColumns(occurrences),
-      earliest: min(occurrences.dueAt),
-      count: count(),
-      amount: sql<number>`total(${occurrences.amount})`,
+      firstRow: sql<number>`${occurrences}.rowid`.as('first_row'),
+      earliest: min(occurrences.dueAt).as('earliest'),
+      count: count().as('run_count'),
+      amount: sql<number>`total(${occurrences.amount})`.as('run_amount'),
     })
     .from(occurrences)
     .where(isShownHistory(range, moment.zone, filter))
-    .groupBy(localDueDate(range, moment.zone), occurrences.reminderId, occurrences.outcome);
+    .groupBy(localDueDate(range, moment.zone), occurrences.reminderId, occurrences.outcome)
+    .as('runs');
+  const rows = await database
+    .select({ record: getTableColumns(occurrences), count: runs.count, amount: runs.amount })
+    .from(runs)
+    .innerJoin(occurrences, sql`${occurrences}.rowid = ${runs.firstRow}`);
   return rows.map((row) => ({
     first: occurrenceOfRecord(row.record, moment),
     count: row.count,

@@ -62,7 +62,7 @@ export function DayCell({ items = [], onPress, ...day }: DayCellProps): ReactEle
       aria-pressed={day.isSelected}
       accessibilityState={{ selected: day.isSelected }}
       onPress={() => onPress(day.date)}
-      className="items-center gap-0.5 py-0.5"
+      className="items-center pb-2"
     >
       <DayNumber {...day} />
       <View className={day.isOutside ? 'h-2 opacity-50' : 'h-2'}>

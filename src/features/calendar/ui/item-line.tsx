@@ -7,8 +7,9 @@ import { daysBetween } from '@/shared/time';
 import { ItemRow } from '@/shared/ui';
 
 import type { LedgerItem } from '../model';
+import { FoldedRow } from './folded-row';
 import { LOOKS } from './looks';
-import { EntryRow, FoldedRow, SingleRow, statusLine } from './reminder-rows';
+import { EntryRow, SingleRow, statusLine } from './reminder-rows';
 import type { Folds, ItemLine } from './use-folds';
 
 interface LedgerRowProps {

@@ -1,15 +1,18 @@
 import {
   keepPreviousData,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { DEBTS_TOPIC } from '@/entities/debt';
 import { REMINDERS_TOPIC } from '@/entities/reminder';
 import { TENANTS_TOPIC } from '@/entities/tenant';
 import { CLOCK_TOPIC, useIsInView, useRuntime, useStored, useWording } from '@/shared/hooks';
-import type { DateKey, MonthKey } from '@/shared/time';
+import { type DateKey, type DateRange, type MonthKey, shiftMonth } from '@/shared/time';
 
 import type { CalendarFilter, ItemsByDate } from '../model';
 import { gridDates } from '../rules/month';
@@ -23,21 +26,50 @@ import {
 import { readDays } from '../storage/read-days';
 
 const TOPICS = [REMINDERS_TOPIC, TENANTS_TOPIC, DEBTS_TOPIC, CLOCK_TOPIC];
+const READ_AHEAD_AFTER_MS = 200;
 
 const keyOfFilter = (filter: CalendarFilter | null): string =>
   JSON.stringify(filter && [[...filter.reminderIds], [...filter.tenantIds], [...filter.debtIds]]);
 
+const keyOfGrid = (range: DateRange, filter: CalendarFilter | null): QueryKey => [
+  'calendar-month',
+  range,
+  keyOfFilter(filter),
+];
+
+/** The months on either side are read ahead, so that turning to one waits for no history. */
 export function useMonthDays(
   month: MonthKey,
   filter: CalendarFilter | null,
 ): UseQueryResult<ItemsByDate> {
-  const range = gridDates(month, useWording().format.firstWeekday);
-  return useStored({
-    key: ['calendar-month', range, keyOfFilter(filter)],
+  const { database } = useRuntime();
+  const client = useQueryClient();
+  const { firstWeekday } = useWording().format;
+  const range = gridDates(month, firstWeekday);
+  const query = useStored({
+    key: keyOfGrid(range, filter),
     topics: TOPICS,
     read: (reading) => readDays(reading, range, filter),
     keepsPrevious: true,
   });
+
+  // Not while searching, where each keystroke would read three months.
+  const readsAhead = filter === null && query.isSuccess && !query.isPlaceholderData;
+  useEffect(() => {
+    if (!readsAhead) return;
+    const timer = setTimeout(() => {
+      for (const by of [1, -1]) {
+        const beside = gridDates(shiftMonth(month, by), firstWeekday);
+        void client.prefetchQuery({
+          queryKey: keyOfGrid(beside, null),
+          queryFn: () => database.read((reading) => readDays(reading, beside, null)),
+          meta: { topics: TOPICS },
+        });
+      }
+    }, READ_AHEAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [client, database, firstWeekday, month, readsAhead]);
+  return query;
 }
 
 export const useOverdue = (filter: CalendarFilter | null): UseQueryResult<Overdue> =>

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { useWording } from '@/shared/hooks';
-import { Button } from '@/shared/ui';
+import { useIsCramped } from '@/shared/theme';
+import { Button, IconButton } from '@/shared/ui';
 
 import { returnToToday } from './place';
 
 /** For the title bar, over the calendar and the agenda alike. */
 export function TodayButton(): ReactElement {
   const { t } = useWording();
-  return <Button look="bare" label={t('common.today')} onPress={returnToToday} />;
+  const action = { label: t('common.today'), onPress: returnToToday };
+  return useIsCramped() ? (
+    <IconButton icon="today-outline" {...action} />
+  ) : (
+    <Button look="bare" {...action} />
+  );
 }
