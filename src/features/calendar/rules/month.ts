@@ -43,22 +43,25 @@ export const dayTotal = (items: readonly DayItem[]): number =>
 
 const MOST_MARKS = 4;
 
-const rankOf = ({ isRoutine, state, category }: DayItem): number =>
-  (isRoutine ? 100 : 0) + ITEM_STATES.indexOf(state) * 2 + (category === 'bills' ? 0 : 1);
+const rankOf = ({ state, category }: DayItem): number =>
+  ITEM_STATES.indexOf(state) * 2 + (category === 'bills' ? 0 : 1);
 
-/** The items that get a dot under their day. Routines take one place, and only if it is free. */
+const byRank = (one: DayItem, other: DayItem): number => rankOf(one) - rankOf(other);
+
+/** The items that get a mark under their day. Routines share one place, and only if it is free. */
 export function markedItems(items: readonly DayItem[]): DayItem[] {
-  const ranked = [...items].sort((one, other) => rankOf(one) - rankOf(other));
-  const looks = new Set<string>();
-  const distinct = ranked.filter((item) => {
-    const look = item.isRoutine ? 'routine' : item.category + item.state;
-    return !looks.has(look) && looks.add(look);
-  });
-  // A second dot of one colour is drawn only where every other colour has had its place.
-  const shown = new Set(
-    [...new Set([...distinct, ...ranked.filter((item) => !item.isRoutine)])]
-      .sort((one, other) => Number(one.isRoutine) - Number(other.isRoutine))
-      .slice(0, MOST_MARKS),
-  );
-  return ranked.filter((item) => shown.has(item));
+  const distinct: DayItem[] = [];
+  const alike: DayItem[] = [];
+  let routine: DayItem | undefined;
+  for (const item of items) {
+    if (!item.isRoutine) (hasLookOf(distinct, item) ? alike : distinct).push(item);
+    else if (!routine || (item.state !== routine.state && byRank(item, routine) < 0))
+      routine = item;
+  }
+  // A second mark of one look is drawn only where every other look has had its place.
+  const marked = [...distinct.sort(byRank), ...alike].slice(0, MOST_MARKS).sort(byRank);
+  return routine && marked.length < MOST_MARKS ? [...marked, routine] : marked;
 }
+
+const hasLookOf = (items: DayItem[], { category, state }: DayItem): boolean =>
+  items.some((other) => other.category === category && other.state === state);

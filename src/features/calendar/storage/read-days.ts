@@ -1,4 +1,4 @@
-import { and, count, getTableColumns, min, type SQL, sql } from 'drizzle-orm';
+import { and, count, min, type SQL, sql } from 'drizzle-orm';
 
 import { readDebtsDue } from '@/entities/debt';
 import {
@@ -6,8 +6,8 @@ import {
   isDueIn,
   localDueDate,
   type Occurrence,
-  occurrenceOfRecord,
   occurrences,
+  type Outcome,
   readFinalOccurrences,
   readTrackedReminders,
   type TrackedReminder,
@@ -16,7 +16,14 @@ import {
 import { readRentDays } from '@/entities/tenant';
 import { byTime, groupBy } from '@/shared/collections';
 import { isAmong, type Querying, type Reading } from '@/shared/services/database';
-import type { DateRange } from '@/shared/time';
+import {
+  dateOfStamp,
+  type DateRange,
+  type Instant,
+  instantOfStamp,
+  type Stamp,
+} from '@/shared/time';
+import type { Amount } from '@/shared/typed-input';
 
 import type { CalendarFilter, DayItem, ItemsByDate, LedgerItem, Run } from '../model';
 import { debtItem, reminderItem, rentItem } from '../rules/items';
@@ -42,6 +49,19 @@ export const isShownHistory = (
     filter ? isAmong(sql`+${occurrences.reminderId}`, [...filter.reminderIds]) : undefined,
   );
 
+type FinalRunRow = [
+  reminderId: string,
+  scheduledAt: Stamp,
+  doseId: string | null,
+  dueAt: Stamp,
+  outcome: Outcome,
+  actedAt: Instant | null,
+  dosage: string | null,
+  amount: Amount | null,
+  count: number,
+  total: Amount,
+];
+
 async function readFinalRuns(
   { sql: database, moment }: Querying,
   range: DateRange,
@@ -59,14 +79,41 @@ async function readFinalRuns(
     .where(isShownHistory(range, moment.zone, filter))
     .groupBy(localDueDate(range, moment.zone), occurrences.reminderId, occurrences.outcome)
     .as('runs');
+  const { reminderId, scheduledAt, doseId, dueAt, outcome, actedAt, dosage, amount } = occurrences;
+  // As bare values, since Drizzle takes longer to name a row's columns than SQLite to find it.
   const rows = await database
-    .select({ record: getTableColumns(occurrences), count: runs.count, amount: runs.amount })
+    .select({
+      reminderId,
+      scheduledAt,
+      doseId,
+      dueAt,
+      outcome,
+      actedAt,
+      dosage,
+      amount,
+      count: runs.count,
+      total: runs.amount,
+    })
     .from(runs)
-    .innerJoin(occurrences, sql`${occurrences}.rowid = ${runs.firstRow}`);
-  return rows.map((row) => ({
-    first: occurrenceOfRecord(row.record, moment),
-    count: row.count,
-    amount: row.amount,
+    .innerJoin(occurrences, sql`${occurrences}.rowid = ${runs.firstRow}`)
+    .values();
+  return (rows as FinalRunRow[]).map((row) => ({
+    first: {
+      reminderId: row[0],
+      scheduledAt: row[1],
+      doseId: row[2],
+      dueAt: row[3],
+      outcome: row[4],
+      actedAt: row[5],
+      snoozedUntil: null,
+      hiddenUntil: null,
+      dosage: row[6],
+      amount: row[7],
+      at: instantOfStamp(row[3], moment.zone),
+      date: dateOfStamp(row[3], moment.zone),
+    },
+    count: row[8],
+    amount: row[9],
   }));
 }
 
@@ -93,6 +140,9 @@ export async function readLedgerItems(
   ];
 }
 
+const byDate = ({ first: one }: Run, { first: other }: Run): number =>
+  one.date === other.date ? 0 : one.date < other.date ? -1 : 1;
+
 /** Everything that was and will be due on those dates, folded into one item a reminder a day. */
 export async function readDays(
   reading: Reading,
@@ -110,9 +160,13 @@ export async function readDays(
   for (const tracked of shown) {
     const history = historyOf.get(tracked.reminder.id);
     const unsettled = unsettledRuns(tracked, moment, range);
-    const all = history ? history.concat(unsettled) : unsettled;
-    for (const [date, runs] of groupBy(all, ({ first }) => first.date)) {
-      items.push(reminderItem(tracked, date, runs, moment));
+    const runs = history ? history.concat(unsettled) : unsettled;
+    runs.sort(byDate);
+    for (let start = 0, end = 1; start < runs.length; end++) {
+      const { date } = (runs[start] as Run).first;
+      if (runs[end]?.first.date === date) continue;
+      items.push(reminderItem(tracked, date, runs.slice(start, end), moment));
+      start = end;
     }
   }
   return groupBy(items, ({ date }) => date);
