@@ -1,5 +1,6 @@
 import {
   answerOccurrence,
+  deleteReminders,
   draftOf,
   editReminder,
   loadScheduleToEdit,
@@ -105,6 +106,15 @@ describe.each(BOTH_SYSTEMS)('on %s', (os) => {
     on.phone.process?.kill();
     await on.app.press(on.phone.setClock(on.phone.moment.now + DAY)[0]!, 'done');
     expect(await on.history(id)).toEqual(['2027-06-01T20:00 done']);
+  });
+
+  test('a deleted weekly dose leaves the tray in its own minute of another day', async () => {
+    const on = await openOnPhone(os, '2027-06-01T07:00');
+    const id = await on.add(medicine('2027-06-01', ['08:00'], { intervalUnit: 'week' }));
+    on.awayUntil('2027-06-02T08:00');
+    await on.app.open();
+    await on.write((writing) => deleteReminders(writing, [id]));
+    expect(on.tray()).toEqual([]);
   });
 
   test('a daily dose goes on when a clock that ran ahead is put right just after it', async () => {

@@ -3,8 +3,9 @@ import { LANGUAGES, translator } from '@/shared/i18n';
 
 import type { Delivery } from '../phone/notification-centre';
 import type { SimulatedPhone } from '../phone/phone';
+import { nextFiring } from '../phone/triggers';
 import { Finding, type Tally } from './findings';
-import { DAY, HOUR, type OwedAlert } from './model';
+import { DAY, HOUR, MINUTE, type OwedAlert } from './model';
 import {
   namesShownBy,
   namesOf,
@@ -73,7 +74,7 @@ export class Judge {
 
   /** The app has run to its end, so from now on nothing that went before is an excuse. */
   refilled(view: View): void {
-    const { centre, moment } = this.phone;
+    const { centre, moment, os } = this.phone;
     if (centre.pending.length > PLACES)
       throw new Finding('too many pending', `${centre.pending.length} requests`);
     this.excuseAwaited('the app ran before a late alarm');
@@ -87,7 +88,16 @@ export class Judge {
       used: new Map(),
     };
     this.judgeDeliveries();
-    for (const shown of centre.tray.values()) this.refuseAnswered(shown);
+    for (const shown of centre.tray.values()) {
+      // In its own minute a repeating alert is being replaced, and dismissing could take the new one.
+      const { trigger } = shown.request;
+      const before = { ...moment, now: moment.now - MINUTE };
+      const isBeingReplaced =
+        trigger.kind === 'repeating' &&
+        nextFiring(trigger, before, os)! <= moment.now &&
+        shown.at < moment.now - HOUR;
+      if (!isBeingReplaced) this.refuseAnswered(shown);
+    }
   }
 
   /** The state has changed and the app could not follow: it was killed, or the phone travelled. */
@@ -194,9 +204,13 @@ export class Judge {
     const at = (instant: number): Expected[] =>
       this.expected.filter((notice) => notice.at === instant && notice.names === names);
     const onTime = at(shown.dueAt);
-    const isLongUnopened = kind === 'repeating' && shown.dueAt > this.refill.at + 45 * DAY;
-    if (onTime.length > 0 || !isLongUnopened || this.phone.os !== 'android') return onTime;
-    this.tally.count('shown an hour late: Android at a clock change, unopened for 45 days');
+    const hasTravelled = this.views.some(({ zone }) => zone !== this.phone.moment.zone);
+    const isUnforeseen =
+      kind === 'repeating' && (hasTravelled || shown.dueAt > this.refill.at + 45 * DAY);
+    if (onTime.length > 0 || !isUnforeseen || this.phone.os !== 'android') return onTime;
+    this.tally.count(
+      'shown an hour late: Android at a clock change that the app could not foresee',
+    );
     return at(shown.dueAt - HOUR);
   }
 

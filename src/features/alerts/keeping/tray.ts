@@ -10,7 +10,7 @@ import {
 } from '@/entities/reminder';
 import type { Wording } from '@/shared/i18n';
 import type { NotificationMessage, ShownNotification } from '@/shared/services/notifier';
-import { DAY, HOUR, type Moment, timeAt } from '@/shared/time';
+import { dateAt, DAY, HOUR, type Moment, timeAt, weekdayOf } from '@/shared/time';
 
 import { alertMessage, type Announced } from '../messages';
 import { type Firing, firingOf, type Subject, unpackPayload } from '../payload';
@@ -74,6 +74,7 @@ function isBeingReplaced(entry: ShownNotification, { now, zone }: Moment): boole
   return (
     payload?.kind === 'routine' &&
     payload.time === timeAt(now, zone) &&
+    (payload.weekday === null || payload.weekday === weekdayOf(dateAt(now, zone))) &&
     now - entry.deliveredAt > HOUR
   );
 }
