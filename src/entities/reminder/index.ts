@@ -13,6 +13,7 @@ export { inOrderOfTime, type Move } from './rules/rescheduling';
 export { createSchedule, editSchedule } from './rules/saving';
 export * from './rules/series';
 export * from './rules/standing';
+export * from './rules/timeline';
 export type { ScheduleChange } from './storage/change-schedule';
 export * from './storage/history';
 export * from './storage/tracked-reminders';

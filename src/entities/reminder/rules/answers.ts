@@ -12,11 +12,13 @@ import type { Amount } from '@/shared/typed-input';
 import { LEAD_ALERT_TIME, type Occurrence, type OccurrenceRef, type Schedule } from '../model';
 import { withoutRecords, withRecord, withReminder } from './bookkeeping';
 import {
+  canReopen,
   findOccurrence,
   findRecord,
   isAnswered,
   isCurrentExpiry,
   occurrenceOfRecord,
+  wasPutOff,
 } from './occurrences';
 
 // Each rule returns the very schedule that it was given when the action is stale or repeated.
@@ -134,10 +136,9 @@ function inPresentSeries(schedule: Schedule, ref: OccurrenceRef, moment: Moment)
 /** Takes back an answer, a snooze or a move, in that order of what the occurrence has. */
 export function reopen(schedule: Schedule, ref: OccurrenceRef, moment: Moment): Schedule {
   const occurrence = findOccurrence(schedule, ref, moment);
-  if (!occurrence) return schedule;
-  const isPutOff = occurrence.snoozedUntil !== null || occurrence.hiddenUntil !== null;
-  const dueAt = isAnswered(occurrence) || isPutOff ? occurrence.dueAt : occurrence.scheduledAt;
-  if (!isAnswered(occurrence) && !isPutOff && dueAt === occurrence.dueAt) return schedule;
+  if (!occurrence || !canReopen(occurrence)) return schedule;
+  const dueAt =
+    isAnswered(occurrence) || wasPutOff(occurrence) ? occurrence.dueAt : occurrence.scheduledAt;
 
   const { reminder, doses, records } = schedule;
   // What is still to come is owed as the reminder now stands.

@@ -29,6 +29,13 @@ export const isOpen = ({ outcome }: { outcome: Outcome }): boolean =>
 export const isAnswered = ({ outcome }: { outcome: Outcome }): boolean =>
   outcome === 'done' || outcome === 'skipped';
 
+export const wasPutOff = ({ snoozedUntil, hiddenUntil }: Occurrence): boolean =>
+  snoozedUntil !== null || hiddenUntil !== null;
+
+/** Whether it has an answer, a snooze or a move to take back. */
+export const canReopen = (occurrence: Occurrence): boolean =>
+  isAnswered(occurrence) || wasPutOff(occurrence) || occurrence.dueAt !== occurrence.scheduledAt;
+
 export const refOf = ({ reminderId, scheduledAt, doseId }: OccurrenceRef): OccurrenceRef => ({
   reminderId,
   scheduledAt,

@@ -11,9 +11,10 @@ import {
   startOfDay,
 } from '@/shared/time';
 
-import type { Occurrence } from '../model';
-import { occurrenceOfRecord } from '../rules/occurrences';
+import type { Occurrence, OccurrenceRef } from '../model';
+import { findOccurrence, occurrenceOfRecord } from '../rules/occurrences';
 import { IS_FINAL, occurrences } from '../tables';
+import { loadScheduleWith, recordsAt } from './change-schedule';
 
 /** In SQL, the local date on which a record is due. It is exact for records within the range. */
 export function localDueDate({ from, to }: DateRange, zone: string): SQL<string> {
@@ -46,6 +47,17 @@ export async function readFinalOccurrences(
     .from(occurrences)
     .where(and(isDueIn(range, moment.zone), IS_FINAL));
   return records.map((record) => occurrenceOfRecord(record, moment));
+}
+
+/** Any occurrence, however long ago it was answered. Null where the reference is stale. */
+export async function readOccurrence(
+  querying: Querying,
+  ref: OccurrenceRef,
+): Promise<Occurrence | null> {
+  const schedule = await loadScheduleWith(querying, ref.reminderId, () => [
+    recordsAt(ref.scheduledAt),
+  ]);
+  return schedule && findOccurrence(schedule, ref, querying.moment);
 }
 
 /** One reminder's records, latest first. */

@@ -1,5 +1,6 @@
 import {
   answerOccurrence,
+  canReopen,
   describeInstant,
   findOccurrence,
   isAnswered,
@@ -24,6 +25,7 @@ import {
   useSaving,
 } from '@/shared/ui';
 
+import { PaidAmountForm } from './paid-amount-form';
 import { type Renewal, RenewalForm } from './renewal-form';
 import { RescheduleForm, type Rescheduling } from './reschedule-form';
 
@@ -143,6 +145,14 @@ export function useAnswers(): Answers {
       t('answer.toast.reopened', { title }),
     );
 
+  const correctAmount: Answer = async ({ title }, occurrence) => {
+    const change = await openSheet<ScheduleChange | null>({
+      title: t('answer.amount.action'),
+      content: (close) => <PaidAmountForm occurrence={occurrence} onSaved={close} />,
+    });
+    announce(change, t('answer.toast.amountCorrected', { title }));
+  };
+
   const offer: Answer = (reminder, occurrence) => {
     const isUnanswered = !isAnswered(occurrence);
     const isLive = isUnanswered && reminder.status !== 'paused';
@@ -160,10 +170,20 @@ export function useAnswers(): Answers {
         label: t('answer.reschedule'),
         onPress: on(reschedule),
       },
-      !isUnanswered && { icon: 'arrow-undo-outline', label: t('common.undo'), onPress: on(reopen) },
+      canReopen(occurrence) && {
+        icon: 'arrow-undo-outline',
+        label: t('common.undo'),
+        onPress: on(reopen),
+      },
+      occurrence.outcome === 'done' &&
+        reminder.kind !== 'medicine' && {
+          icon: 'cash-outline',
+          label: t('answer.amount.action'),
+          onPress: on(correctAmount),
+        },
       {
         icon: 'create-outline',
-        label: t('common.edit'),
+        label: t('answer.edit'),
         onPress: () => openScreen('ReminderEditor', { reminderId: reminder.id }),
       },
     ]);
