@@ -24,6 +24,8 @@ export class App {
 
   /** Jumps the clock and lets the timers that are due fire, as after a sleep. */
   async moveClockTo(time: string) {
+    // Alerts are set a moment after a change, and no real day passes within that moment.
+    await this.page.waitForTimeout(1500);
     const distance = localTime(time).getTime() - (await this.page.evaluate(() => Date.now()));
     if (distance > 0 && distance < 2 ** 31) await this.page.clock.fastForward(distance);
     else await this.page.clock.setSystemTime(localTime(time));
