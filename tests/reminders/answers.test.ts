@@ -157,3 +157,16 @@ test('a write that fails halfway changes nothing', async () => {
     '2027-01-04T09:00',
   );
 });
+
+test('updating a reminder for an answer does not walk its history', async () => {
+  const app = await openWith('2027-01-01T08:00', repeating('2027-01-04T09:00', 1, 'month'));
+  const statements = [];
+  app.device.sqlite.beforeStatement = (statement) => statements.push(statement);
+  await app.onCurrent(answerOccurrence, 'done');
+  const update = statements.find((statement) => statement.startsWith('update "reminders"'));
+  const plan = app.device.sqlite.raw
+    .prepare(`explain query plan ${update.replaceAll('?', "'x'")}`)
+    .all();
+  expect(JSON.stringify(plan)).toContain('reminders');
+  expect(JSON.stringify(plan)).not.toContain('occurrences');
+});

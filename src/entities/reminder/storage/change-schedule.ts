@@ -57,7 +57,9 @@ export async function storeSchedule(
 ): Promise<void> {
   const { sql: database } = writing;
   const { reminder } = after;
-  if (before) await database.update(reminders).set(reminder).where(eq(reminders.id, reminder.id));
+  // Setting the id, even to itself, makes SQLite check every row of the reminder's history.
+  const { id, ...fields } = reminder;
+  if (before) await database.update(reminders).set(fields).where(eq(reminders.id, id));
   else await insertRows(writing, reminders, [reminder]);
 
   if (before?.doses !== after.doses) {
