@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { LANGUAGES } from '@/shared/i18n';
+import { APP_LANGUAGES } from '@/shared/i18n';
 
 import withOfflineAlerts from '../../plugins/with-offline-alerts';
 
@@ -53,7 +53,7 @@ test('iOS may send time-sensitive alerts, has no push, and asks only for photos'
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(ios.infoPlist.UIBackgroundModes).toEqual(['processing']);
-  expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(APP_LANGUAGES);
 });
 
 test('both phones may look for WhatsApp', () => {

@@ -1,4 +1,4 @@
-import { LANGUAGES, STRINGS } from '@/shared/i18n';
+import { APP_LANGUAGES, STRINGS } from '@/shared/i18n';
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
@@ -18,7 +18,7 @@ const placeholdersByKey = (language) =>
       ]),
   );
 
-test.each(LANGUAGES.filter((language) => language !== 'en'))(
+test.each(APP_LANGUAGES.filter((language) => language !== 'en'))(
   '%s has every English key, with the same placeholders',
   (language) => {
     expect(placeholdersByKey(language)).toEqual(placeholdersByKey('en'));

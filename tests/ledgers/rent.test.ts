@@ -14,7 +14,7 @@ import {
 import { readPhoneNumber, rentMessageOf, showPhoneNumber } from '@/features/collect-rent';
 import { deleteOwner } from '@/features/ledger-records';
 import { sumBy } from '@/shared/collections';
-import { LANGUAGES } from '@/shared/i18n';
+import { APP_LANGUAGES } from '@/shared/i18n';
 import { chatLinkOf } from '@/shared/services/messenger';
 import { monthsFromTo } from '@/shared/time';
 import { LARGEST_AMOUNT } from '@/shared/typed-input';
@@ -136,7 +136,7 @@ test('the message names the unpaid months and their sum, in every language', asy
   );
   expect(new URL(chatLinkOf('919876543210', text)).searchParams.get('text')).toBe(text);
 
-  for (const language of LANGUAGES) {
+  for (const language of APP_LANGUAGES) {
     await rent.runtime.settings.update({ language });
     const wording = rent.runtime.wording();
     for (const part of [

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { LANGUAGES, wordingFor } from '@/shared/i18n';
+import { APP_LANGUAGES, wordingFor } from '@/shared/i18n';
 import { dateOfDayNumber } from '@/shared/time';
 import { readAmount, readDate, readTime } from '@/shared/typed-input';
 import { INDIA } from '~tools/simulation/node-device';
@@ -33,7 +33,7 @@ test.each([
 });
 
 test('a date or an amount that the app shows can be typed back, in every language', () => {
-  const formats = LANGUAGES.flatMap((language) =>
+  const formats = APP_LANGUAGES.flatMap((language) =>
     ['IN', 'US', 'FR'].map((country) => formatOf(language, country)),
   );
   fc.assert(

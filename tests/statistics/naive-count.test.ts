@@ -11,7 +11,7 @@ import {
   readPaidByMonth,
 } from '@/features/statistics';
 import { insertRows } from '@/shared/services/database';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import { medicine, repeating } from '~tests/support/drafts';
 import { openTestApp } from '~tests/support/test-app';
 
@@ -119,7 +119,7 @@ test('every figure equals a naive count, and the entries behind it add up to it'
         ),
       );
 
-      const naive = ({ from, to }: DateRange, category?: string) => {
+      const naive = ({ from, to }: DateSpan, category?: string) => {
         const within = entries.filter(
           (one) =>
             one.date >= from && one.date <= to && one.category === (category ?? one.category),

@@ -1,7 +1,7 @@
 import { and, between, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Querying } from '@/shared/services/database';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 
 import { type DebtBalance, debtBalanceOf } from './rules';
 import { type DebtPayment, debtPayments, debts } from './tables';
@@ -27,7 +27,7 @@ export const readOpenDebts = (querying: Querying): Promise<DebtBalance[]> =>
   readBalancesWhere(querying, IS_OPEN);
 
 /** Open debts only: nothing is due on a settled one. */
-export const readDebtsDue = (querying: Querying, { from, to }: DateRange): Promise<DebtBalance[]> =>
+export const readDebtsDue = (querying: Querying, { from, to }: DateSpan): Promise<DebtBalance[]> =>
   readBalancesWhere(querying, and(IS_OPEN, between(debts.dueDate, from, to)));
 
 export async function readDebtBalance(querying: Querying, id: string): Promise<DebtBalance | null> {

@@ -2,7 +2,7 @@ import { and, between, eq, sql } from 'drizzle-orm';
 
 import { groupBy } from '@/shared/collections';
 import type { Querying } from '@/shared/services/database';
-import { type DateRange, EARLIEST_DATE, type MonthKey, monthOf, todayOf } from '@/shared/time';
+import { type DateSpan, EARLIEST_DATE, type MonthKey, monthOf, todayOf } from '@/shared/time';
 
 import { type MonthRange, type RentMonth, rentMonthsOf } from './rules';
 import { rentEntries, type Tenant, tenants } from './tables';
@@ -77,7 +77,7 @@ export async function readRentMonths(
 /** The rent that falls due on those dates, future ones too. By tenant, oldest first. */
 export async function readRentDays(
   querying: Querying,
-  { from, to }: DateRange,
+  { from, to }: DateSpan,
 ): Promise<RentMonth[]> {
   const ledgers = await readLedgersIn(querying, { from: monthOf(from), to: monthOf(to) });
   return ledgers

@@ -2,7 +2,7 @@ import { and, between, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import { sumBy } from '@/shared/collections';
 import type { Querying } from '@/shared/services/database';
-import { type DateRange, type MonthKey, todayOf } from '@/shared/time';
+import { type DateSpan, type MonthKey, todayOf } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
 import { byUrgency, type MonthlyExpense, type ServiceStanding, serviceStandingOf } from './rules';
@@ -10,7 +10,7 @@ import { distanceServices, type ServiceLog, serviceLogs, type Vehicle, vehicles 
 
 /** What is left out does not narrow the log. */
 export interface LogFilter {
-  range?: DateRange;
+  range?: DateSpan;
   vehicleId?: string;
 }
 

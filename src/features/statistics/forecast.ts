@@ -13,7 +13,7 @@ import { byTime, firstOf, groupBy, sumBy } from '@/shared/collections';
 import type { Reading } from '@/shared/services/database';
 import {
   dateOfStamp,
-  type DateRange,
+  type DateSpan,
   datesIn,
   endOfDay,
   type Moment,
@@ -34,7 +34,7 @@ export interface Charge {
 }
 
 export interface ForecastMonth {
-  range: DateRange;
+  range: DateSpan;
   /** One for each reminder, soonest first. */
   charges: Charge[];
   amount: Amount;
@@ -48,7 +48,7 @@ export interface YearlyCost {
 }
 
 export interface Forecast {
-  range: DateRange;
+  range: DateSpan;
   /** Unless today is the 1st there are thirteen, of which the first and last are parts. */
   months: ForecastMonth[];
   amount: Amount;
@@ -61,7 +61,7 @@ export interface Forecast {
 export const amountOf = (items: { amount: Amount }[]): Amount =>
   sumBy(items, ({ amount }) => amount);
 
-const listedCharges = (schedule: Schedule, moment: Moment, range: DateRange): Charge[] =>
+const listedCharges = (schedule: Schedule, moment: Moment, range: DateSpan): Charge[] =>
   unsettledOccurrencesIn(schedule, moment, range).flatMap((first) =>
     first.amount === null
       ? []
@@ -69,7 +69,7 @@ const listedCharges = (schedule: Schedule, moment: Moment, range: DateRange): Ch
   );
 
 /** A year of five-minute steps is counted by the day. Only days that a record touches are listed. */
-function countedCharges(schedule: Schedule, moment: Moment, range: DateRange): Charge[] {
+function countedCharges(schedule: Schedule, moment: Moment, range: DateSpan): Charge[] {
   const { reminder, records } = schedule;
   const { zone } = moment;
   const touched = new Set(
@@ -88,7 +88,7 @@ function countedCharges(schedule: Schedule, moment: Moment, range: DateRange): C
   });
 }
 
-function monthlyCharges(schedule: Schedule, moment: Moment, range: DateRange): Charge[] {
+function monthlyCharges(schedule: Schedule, moment: Moment, range: DateSpan): Charge[] {
   const { reminder, records } = schedule;
   if (reminder.amount === null && records.every(({ amount }) => amount === null)) return [];
   const find = countsElapsedTime(reminder) ? countedCharges : listedCharges;
@@ -103,7 +103,7 @@ function monthlyCharges(schedule: Schedule, moment: Moment, range: DateRange): C
 const remembered = new WeakMap<Schedule, { key: string; charges: Charge[] }>();
 
 /** Remembered for the day, so that answering one reminder does not work out all the others. */
-function chargesOf(schedule: Schedule, moment: Moment, range: DateRange): Charge[] {
+function chargesOf(schedule: Schedule, moment: Moment, range: DateSpan): Charge[] {
   const key = range.from + moment.zone;
   let known = remembered.get(schedule);
   if (known?.key !== key) {
@@ -122,7 +122,7 @@ const UNITS_IN_A_YEAR: Record<IntervalUnit, number> = {
   year: 1,
 };
 
-function yearlyCostOf(schedule: Schedule, moment: Moment, range: DateRange): YearlyCost[] {
+function yearlyCostOf(schedule: Schedule, moment: Moment, range: DateSpan): YearlyCost[] {
   const { reminder, doses } = schedule;
   const { amount: price, intervalCount, intervalUnit, repeatUntil } = reminder;
   if (price === null || !intervalCount || !intervalUnit) return [];

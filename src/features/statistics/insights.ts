@@ -1,5 +1,5 @@
 import type { Reminder } from '@/entities/reminder';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
 import type { Forecast } from './forecast';
@@ -10,7 +10,7 @@ import { countOf } from './history/tallies';
 export type Insight =
   | { rule: 'doseMissed'; reminder: Reminder; dose: DoseTally }
   | { rule: 'billRose'; reminderId: string; title: string; amount: Amount; before: Amount }
-  | { rule: 'dearMonth'; range: DateRange; amount: Amount; average: Amount };
+  | { rule: 'dearMonth'; range: DateSpan; amount: Amount; average: Amount };
 
 const OFTEN_MISSED = { fewestMisses: 3, leastShare: 0.2 };
 const LEAST_RISE_PERCENT = 5;

@@ -3,31 +3,31 @@ import { readRentMonths, type RentMonth, type RentTotals, rentTotalsOf } from '@
 import { readMonthlyExpenses, readVehicles, type Vehicle } from '@/entities/vehicle';
 import { groupBy, sumBy } from '@/shared/collections';
 import type { Querying } from '@/shared/services/database';
-import { type DateRange, monthOf } from '@/shared/time';
+import { type DateSpan, monthOf } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
 import { splitByMonth, twelveMonthsUpTo, wholeMonthsOf } from './periods';
 
 export interface VehicleFigures {
-  range: DateRange;
+  range: DateSpan;
   vehicles: Vehicle[];
   /** Undefined for all of them. */
   vehicleId: string | undefined;
   amount: Amount;
-  months: { range: DateRange; amount: Amount }[];
+  months: { range: DateSpan; amount: Amount }[];
 }
 
 export interface RentFigures {
   /** The whole months that the period touches, which `totals` covers. */
-  range: DateRange;
+  range: DateSpan;
   totals: RentTotals;
-  months: { range: DateRange; totals: RentTotals }[];
+  months: { range: DateSpan; totals: RentTotals }[];
 }
 
 /** Of the chosen vehicle, or of all once that one is gone. */
 export async function readVehicleFigures(
   querying: Querying,
-  range: DateRange,
+  range: DateSpan,
   chosenId?: string,
 ): Promise<VehicleFigures> {
   const vehicles = await readVehicles(querying);
@@ -47,13 +47,13 @@ export async function readVehicleFigures(
   };
 }
 
-export const readRentTouching = (querying: Querying, range: DateRange): Promise<RentMonth[]> =>
+export const readRentTouching = (querying: Querying, range: DateSpan): Promise<RentMonth[]> =>
   readRentMonths(querying, { from: monthOf(range.from), to: monthOf(range.to) });
 
 /** Null where no rent fell due in the twelve months. */
 export async function readRentFigures(
   querying: Querying,
-  range: DateRange,
+  range: DateSpan,
 ): Promise<RentFigures | null> {
   const year = twelveMonthsUpTo(range);
   const rents = await readRentTouching(querying, year);

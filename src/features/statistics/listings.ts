@@ -3,7 +3,7 @@ import { readTrackedReminders, recordAllMisses, type Reminder } from '@/entities
 import { type RentMonth, type RentTotals, rentTotalsOf } from '@/entities/tenant';
 import { readServiceLogs, readVehicles, type ServiceLog, type Vehicle } from '@/entities/vehicle';
 import type { Database, Reading } from '@/shared/services/database';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
 import { amountOf, type Charge, readForecast, type YearlyCost } from './forecast';
@@ -15,11 +15,11 @@ import { readRentTouching } from './ledgers';
 /** Names what lies behind a bar or a figure. */
 export type Listing =
   | ({ of: 'history' } & HistoryFilter)
-  | { of: 'forecast'; range: DateRange }
+  | { of: 'forecast'; range: DateSpan }
   | { of: 'yearlyCosts' }
   | { of: 'withoutAmount' }
-  | { of: 'expenses'; range: DateRange; vehicleId?: string }
-  | { of: 'rent'; range: DateRange; figure: keyof RentTotals }
+  | { of: 'expenses'; range: DateSpan; vehicleId?: string }
+  | { of: 'rent'; range: DateSpan; figure: keyof RentTotals }
   | { of: 'debts'; direction: DebtDirection };
 
 export type Entry =

@@ -2,7 +2,7 @@ import {
   addDays,
   addMonths,
   type DateKey,
-  type DateRange,
+  type DateSpan,
   datesOfMonth,
   monthOf,
   monthsFromTo,
@@ -17,17 +17,17 @@ export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
 export interface Period {
   kind: PeriodKind;
-  range: DateRange;
+  range: DateSpan;
   /** What it is compared with. Null for a period that has not begun. */
-  before: DateRange | null;
+  before: DateSpan | null;
 }
 
-const daysFrom = (from: DateKey, days: number): DateRange => ({
+const daysFrom = (from: DateKey, days: number): DateSpan => ({
   from,
   to: addDays(from, days - 1),
 });
 
-export const twelveMonthsFrom = (from: DateKey): DateRange => ({
+export const twelveMonthsFrom = (from: DateKey): DateSpan => ({
   from,
   to: addDays(addMonths(from, 12), -1),
 });
@@ -40,7 +40,7 @@ const SHIFTS: Record<PeriodKind, (date: DateKey, steps: number) => DateKey> = {
   year: (date, steps) => addMonths(date, 12 * steps),
 };
 
-const RANGES: Record<PeriodKind, (date: DateKey, firstWeekday: Weekday) => DateRange> = {
+const RANGES: Record<PeriodKind, (date: DateKey, firstWeekday: Weekday) => DateSpan> = {
   thirtyDays: (date) => daysFrom(addDays(date, -29), 30),
   week: (date, firstWeekday) => daysFrom(startOfWeek(date, firstWeekday), 7),
   month: (date) => datesOfMonth(monthOf(date)),
@@ -54,8 +54,7 @@ export function periodAt(
   today: DateKey,
   firstWeekday: Weekday,
 ): Period {
-  const rangeAt = (step: number): DateRange =>
-    RANGES[kind](SHIFTS[kind](today, step), firstWeekday);
+  const rangeAt = (step: number): DateSpan => RANGES[kind](SHIFTS[kind](today, step), firstWeekday);
   const [range, earlier] = [rangeAt(steps), rangeAt(steps - 1)];
   if (steps > 0) return { kind, range, before: null };
   const isUnfinished = today < range.to;
@@ -67,7 +66,7 @@ export function periodAt(
 }
 
 /** The range cut at the end of each month. */
-export const splitByMonth = ({ from, to }: DateRange): DateRange[] =>
+export const splitByMonth = ({ from, to }: DateSpan): DateSpan[] =>
   monthsFromTo(monthOf(from), monthOf(to))
     .map(datesOfMonth)
     .map((month) => ({
@@ -75,11 +74,11 @@ export const splitByMonth = ({ from, to }: DateRange): DateRange[] =>
       to: month.to > to ? to : month.to,
     }));
 
-export const wholeMonthsOf = ({ from, to }: DateRange): DateRange => ({
+export const wholeMonthsOf = ({ from, to }: DateSpan): DateSpan => ({
   from: datesOfMonth(monthOf(from)).from,
   to: datesOfMonth(monthOf(to)).to,
 });
 
 /** What charts by month show: the twelve that end with the range, so a week has its context. */
-export const twelveMonthsUpTo = ({ to }: DateRange): DateRange =>
+export const twelveMonthsUpTo = ({ to }: DateSpan): DateSpan =>
   twelveMonthsFrom(`${shiftMonth(monthOf(to), -11)}-01`);

@@ -5,7 +5,7 @@ import {
   reminders,
 } from '@/entities/reminder';
 import type { Database, Reading } from '@/shared/services/database';
-import { type DateRange, todayOf } from '@/shared/time';
+import { type DateSpan, todayOf } from '@/shared/time';
 
 import { readForecast } from './forecast';
 import { hasEntriesAfter } from './history/entries';
@@ -39,7 +39,7 @@ export interface Overview {
 }
 
 export interface Patterns {
-  range: DateRange;
+  range: DateSpan;
   insights: Insight[];
   mostMissed: { reminder: Reminder; tally: Tally }[];
   medicines: MedicineTally[];
@@ -65,7 +65,7 @@ export async function loadOverview(database: Database, period: Period): Promise<
   });
 }
 
-export async function readPatterns(reading: Reading, range: DateRange): Promise<Patterns> {
+export async function readPatterns(reading: Reading, range: DateSpan): Promise<Patterns> {
   const tracked = await readTrackedReminders(reading);
   const looksAhead = range.to >= todayOf(reading.moment);
   const [byReminder, medicines, priceChanges, forecast] = await Promise.all([
@@ -90,5 +90,5 @@ export async function readPatterns(reading: Reading, range: DateRange): Promise<
   };
 }
 
-export const readPaidByMonth = (reading: Reading, range: DateRange): Promise<DatedTally[]> =>
+export const readPaidByMonth = (reading: Reading, range: DateSpan): Promise<DatedTally[]> =>
   readMonthTallies(reading, { range: twelveMonthsUpTo(range), only: 'paid' });

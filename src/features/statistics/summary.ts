@@ -3,7 +3,7 @@ import { recordAllMisses } from '@/entities/reminder';
 import { type RentTotals, rentTotalsOf } from '@/entities/tenant';
 import { type MonthlyExpense, readMonthlyExpenses } from '@/entities/vehicle';
 import type { Database } from '@/shared/services/database';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 
 import { type CategoryTally, readCategoryTallies, type Tally, totalOf } from './history/tallies';
 import { readDebtTotals, readRentTouching } from './ledgers';
@@ -17,7 +17,7 @@ export interface Summary {
 }
 
 /** The screen's totals for any range of dates, without its charts. */
-export async function loadSummary(database: Database, range: DateRange): Promise<Summary> {
+export async function loadSummary(database: Database, range: DateSpan): Promise<Summary> {
   await recordAllMisses(database);
   return database.read(async (reading) => {
     const categories = await readCategoryTallies(reading, { range });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSetting, useWording } from '@/shared/hooks';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/shared/i18n';
+import { NATIVE_NAMES, APP_LANGUAGES } from '@/shared/i18n';
 import { type IconName, MenuGroup, MenuRow, RadioRow, useSaving } from '@/shared/ui';
 
 function LanguageChoices(): ReactElement {
@@ -9,10 +9,10 @@ function LanguageChoices(): ReactElement {
   const { saveSettings } = useSaving();
   return (
     <MenuGroup radioLabel={t('onboarding.language.label')}>
-      {LANGUAGES.map((language) => (
+      {APP_LANGUAGES.map((language) => (
         <RadioRow
           key={language}
-          label={LANGUAGE_NAMES[language]}
+          label={NATIVE_NAMES[language]}
           isSelected={language === current}
           onPress={() => saveSettings({ language })}
         />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BackUpRow, RestoreRow } from '@/features/backup/ui';
 import {
-  CurrencyRow,
+  CurrencyChoice,
   LanguageRow,
   SnoozeRow,
   ThemeSwitch,
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
         <Group heading={t('settings.groups.general')}>
           <MenuGroup>
             <LanguageRow />
-            <CurrencyRow />
+            <CurrencyChoice />
             <WeekStartRow />
             <SnoozeRow />
           </MenuGroup>

@@ -1,9 +1,9 @@
-export const LANGUAGES = ['en', 'hi', 'te', 'fr', 'es'] as const;
+export const APP_LANGUAGES = ['en', 'hi', 'te', 'fr', 'es'] as const;
 
-export type Language = (typeof LANGUAGES)[number];
+export type Language = (typeof APP_LANGUAGES)[number];
 
 /** Each in its own script, so that anyone can find theirs. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
+export const NATIVE_NAMES: Record<Language, string> = {
   en: 'English',
   hi: 'हिन्दी',
   te: 'తెలుగు',
@@ -12,4 +12,4 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 };
 
 export const isLanguage = (code: string): code is Language =>
-  LANGUAGES.some((language) => language === code);
+  APP_LANGUAGES.some((language) => language === code);

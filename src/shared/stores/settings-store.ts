@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { isLanguage, LANGUAGES } from '@/shared/i18n/languages';
+import { isLanguage, APP_LANGUAGES } from '@/shared/i18n/languages';
 import type { KeyValueStorage } from '@/shared/services/key-value';
 import type { Region } from '@/shared/services/region';
 
@@ -11,7 +11,7 @@ export const LONGEST_SNOOZE_MINUTES = 24 * 60;
 /** What each setting may be. The backup reader checks a file's settings against the same rules. */
 export const settingsSchema = z.object({
   theme: z.enum(THEME_CHOICES),
-  language: z.enum(LANGUAGES),
+  language: z.enum(APP_LANGUAGES),
   snoozeMinutes: z.int().min(1).max(LONGEST_SNOOZE_MINUTES),
   analyticsEnabled: z.boolean(),
   currency: z.string().regex(/^[A-Z]{3}$/),

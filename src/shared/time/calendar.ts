@@ -1,6 +1,6 @@
 import { memoize } from '@/shared/collections';
 
-import { DAY, type DateKey, type DateRange, type MonthKey, type Weekday } from './types';
+import { DAY, type DateKey, type DateSpan, type MonthKey, type Weekday } from './types';
 
 export const EARLIEST_DATE: DateKey = '1900-01-01';
 export const LATEST_DATE: DateKey = '2199-12-31';
@@ -44,7 +44,7 @@ export function shiftMonth(month: MonthKey, months: number): MonthKey {
   return `${Math.floor(monthNumber / 12)}-${twoDigits((monthNumber % 12) + 1)}`;
 }
 
-export const datesOfMonth = memoize((month: MonthKey): DateRange => ({
+export const datesOfMonth = memoize((month: MonthKey): DateSpan => ({
   from: `${month}-01`,
   to: addDays(`${shiftMonth(month, 1)}-01`, -1),
 }));
@@ -62,7 +62,7 @@ export const monthsFromTo = (from: MonthKey, to: MonthKey): MonthKey[] =>
     shiftMonth(from, index),
   );
 
-export const datesIn = ({ from, to }: DateRange): DateKey[] =>
+export const datesIn = ({ from, to }: DateSpan): DateKey[] =>
   Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) =>
     addDays(from, index),
   );

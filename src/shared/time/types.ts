@@ -23,7 +23,7 @@ export interface Moment {
 }
 
 /** Both ends are included. */
-export interface DateRange {
+export interface DateSpan {
   from: DateKey;
   to: DateKey;
 }

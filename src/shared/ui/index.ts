@@ -36,4 +36,4 @@ export * from './overlays/sheet-host';
 export * from './overlays/toast';
 export * from './overlays/use-back-gesture';
 export * from './overlays/use-saving';
-export { openSheet } from './overlays/sheet-stack';
+export { raiseSheet } from './overlays/sheet-stack';

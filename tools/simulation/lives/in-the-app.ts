@@ -14,7 +14,7 @@ import {
   type ScheduleChange,
   setPaused,
 } from '@/entities/reminder';
-import { LANGUAGES } from '@/shared/i18n';
+import { APP_LANGUAGES } from '@/shared/i18n';
 import type { Writing } from '@/shared/services/database';
 
 import type { Life } from './life';
@@ -200,7 +200,7 @@ export const pauseOrResume = onSomeReminder((life, chosen) => {
 
 const changeSettings: Deed = (life) => {
   const changes = {
-    language: life.dice.oneOf(...LANGUAGES),
+    language: life.dice.oneOf(...APP_LANGUAGES),
     snoozeMinutes: life.dice.oneOf(5, 15, 15, 60, 1440),
   };
   life.note('changes of settings', changes);

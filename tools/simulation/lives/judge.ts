@@ -1,5 +1,5 @@
 import { groupBy } from '@/shared/collections';
-import { LANGUAGES, translator } from '@/shared/i18n';
+import { APP_LANGUAGES, translator } from '@/shared/i18n';
 
 import type { Delivery } from '../phone/notification-centre';
 import type { SimulatedPhone } from '../phone/phone';
@@ -16,7 +16,7 @@ import {
 } from './notices';
 
 const PLACES = 50;
-const COVER_WARNINGS = LANGUAGES.map((lng) => translator.t('alerts.text.openTheApp', { lng }));
+const COVER_WARNINGS = APP_LANGUAGES.map((lng) => translator.t('alerts.text.openTheApp', { lng }));
 
 /** The only reasons for which an owed alert may fail to come. */
 export type Excuse =

@@ -2,7 +2,7 @@ import { byTime, mergeByTime, takeWhile } from '@/shared/collections';
 import {
   DAY,
   dateOfStamp,
-  type DateRange,
+  type DateSpan,
   endOfDay,
   type Instant,
   instantOfStamp,
@@ -140,7 +140,7 @@ export function unsettledOccurrences(
 export function unsettledOccurrencesIn(
   schedule: Schedule,
   moment: Moment,
-  range: DateRange,
+  range: DateSpan,
 ): Occurrence[] {
   const end = endOfDay(range.to, moment.zone);
   return takeWhile(

@@ -4,7 +4,7 @@ import type { Querying } from '@/shared/services/database';
 import {
   addDays,
   clockChangesBetween,
-  type DateRange,
+  type DateSpan,
   endOfDay,
   fixedStamp,
   offsetAt,
@@ -17,7 +17,7 @@ import { IS_FINAL, occurrences } from '../tables';
 import { loadScheduleWith, recordsAt } from './change-schedule';
 
 /** In SQL, the local date on which a record is due. It is exact for records within the range. */
-export function localDueDate({ from, to }: DateRange, zone: string): SQL<string> {
+export function localDueDate({ from, to }: DateSpan, zone: string): SQL<string> {
   const start = startOfDay(from, zone);
   const { dueAt } = occurrences;
   const offset = clockChangesBetween(start, endOfDay(to, zone), zone).reduce(
@@ -29,7 +29,7 @@ export function localDueDate({ from, to }: DateRange, zone: string): SQL<string>
 }
 
 /** In SQL, whether a record is due on a local date of the range. It reads only that part of the index. */
-export function isDueIn({ from, to }: DateRange, zone: string): SQL {
+export function isDueIn({ from, to }: DateSpan, zone: string): SQL {
   const { dueAt } = occurrences;
   const [start, end] = [fixedStamp(startOfDay(from, zone)), fixedStamp(endOfDay(to, zone))];
   return sql`${between(dueAt, addDays(from, -1), addDays(to, 2))} and iif(length(${dueAt}) > 16,
@@ -40,7 +40,7 @@ export function isDueIn({ from, to }: DateRange, zone: string): SQL {
 /** What was done, skipped or written down as missed on those dates. */
 export async function readFinalOccurrences(
   { sql: database, moment }: Querying,
-  range: DateRange,
+  range: DateSpan,
 ): Promise<Occurrence[]> {
   const records = await database
     .select()

@@ -10,7 +10,7 @@ import {
 import { useAnswers } from '@/features/answer-reminder/ui';
 import { useRuntime, useWording } from '@/shared/hooks';
 import { openInTab, openScreen, rootNavigator } from '@/shared/navigation';
-import { openSheet, showToast, useSaving } from '@/shared/ui';
+import { raiseSheet, showToast, useSaving } from '@/shared/ui';
 
 import { alertKeeperOf } from '../keeping/alert-keeper';
 import { findAlerted } from '../keeping/find-alerted';
@@ -61,7 +61,7 @@ function useFollowUp(): (outcome: PressOutcome) => Promise<void> {
       const { scheduledAt, doseId } = occurrence;
       openScreen('ReminderDetail', { reminderId: reminder.id, focus: { scheduledAt, doseId } });
     } else if (kind === 'open') {
-      await openSheet({
+      await raiseSheet({
         title: t('alerts.doses'),
         content: (close) => <DoseList subjects={subjects} onClose={close} />,
       });

@@ -20,7 +20,7 @@ import {
   askToConfirm,
   hapticTap,
   offerActions,
-  openSheet,
+  raiseSheet,
   showToast,
   useSaving,
 } from '@/shared/ui';
@@ -92,7 +92,7 @@ export function useAnswers(): Answers {
   }
 
   const renew: Answer = async ({ title }, occurrence) => {
-    const renewal = await openSheet<Renewal>({
+    const renewal = await raiseSheet<Renewal>({
       title: t('answer.renewal.title', { title }),
       content: (close) => <RenewalForm occurrence={occurrence} onSaved={close} />,
     });
@@ -125,7 +125,7 @@ export function useAnswers(): Answers {
 
   const reschedule: Answer = async (reminder, occurrence) => {
     const { title } = reminder;
-    const moved = await openSheet<Rescheduling>({
+    const moved = await raiseSheet<Rescheduling>({
       title: t('answer.move.title', { title }),
       content: (close) => (
         <RescheduleForm reminder={reminder} occurrence={occurrence} onSaved={close} />
@@ -146,7 +146,7 @@ export function useAnswers(): Answers {
     );
 
   const correctAmount: Answer = async ({ title }, occurrence) => {
-    const change = await openSheet<ScheduleChange | null>({
+    const change = await raiseSheet<ScheduleChange | null>({
       title: t('answer.amount.action'),
       content: (close) => <PaidAmountForm occurrence={occurrence} onSaved={close} />,
     });

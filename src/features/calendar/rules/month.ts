@@ -3,7 +3,7 @@ import {
   addDays,
   datesIn,
   datesOfMonth,
-  type DateRange,
+  type DateSpan,
   type MonthKey,
   startOfWeek,
   type Weekday,
@@ -12,7 +12,7 @@ import {
 import { type DayItem, ITEM_STATES, type ItemsByDate, type Outgoings } from '../model';
 
 /** The month with the days of its neighbours that fill its first and last week. */
-export function gridDates(month: MonthKey, firstWeekday: Weekday): DateRange {
+export function gridDates(month: MonthKey, firstWeekday: Weekday): DateSpan {
   const { from, to } = datesOfMonth(month);
   return { from: startOfWeek(from, firstWeekday), to: addDays(startOfWeek(to, firstWeekday), 6) };
 }

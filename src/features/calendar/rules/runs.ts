@@ -10,7 +10,7 @@ import {
 } from '@/entities/reminder';
 import { firstOf } from '@/shared/collections';
 import {
-  type DateRange,
+  type DateSpan,
   endOfDay,
   type Instant,
   isFixedStamp,
@@ -36,7 +36,7 @@ const recordedSteps = (schedule: Schedule, zone: string): Instant[] =>
     .filter((at) => countSteps(schedule, zone, at, at + 1) > 0);
 
 /** A day's steps are cut where they turn from missed to due, and from due to still to come. */
-function countedRuns(schedule: Schedule, moment: Moment, range: DateRange): Run[] {
+function countedRuns(schedule: Schedule, moment: Moment, range: DateSpan): Run[] {
   const { now, zone } = moment;
   const recorded = recordedSteps(schedule, zone);
   const runs: Run[] = [];
@@ -52,7 +52,7 @@ function countedRuns(schedule: Schedule, moment: Moment, range: DateRange): Run[
 }
 
 /** What has no final record on those dates. A five-minute repeat costs what a daily one does. */
-export function unsettledRuns(schedule: Schedule, moment: Moment, range: DateRange): Run[] {
+export function unsettledRuns(schedule: Schedule, moment: Moment, range: DateSpan): Run[] {
   if (!countsElapsedTime(schedule.reminder)) {
     return unsettledOccurrencesIn(schedule, moment, range).map(runOfOne);
   }

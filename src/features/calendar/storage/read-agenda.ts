@@ -13,7 +13,7 @@ import type { Reading } from '@/shared/services/database';
 import {
   addDays,
   type DateKey,
-  type DateRange,
+  type DateSpan,
   datesOfMonth,
   EARLIEST_DATE,
   LATEST_DATE,
@@ -47,10 +47,10 @@ const LONGEST_SPAN_DAYS = 448;
 /** Stretches outside which nothing in the range is due. They may hold empty days too. */
 async function readBusyStretches(
   reading: Reading,
-  range: DateRange,
+  range: DateSpan,
   direction: Direction,
   filter: CalendarFilter | null,
-): Promise<DateRange[]> {
+): Promise<DateSpan[]> {
   const { moment } = reading;
   const [shown, tenants, balances, nearestRecords] = await Promise.all([
     readShownReminders(reading, filter),

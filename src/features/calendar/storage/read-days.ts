@@ -18,7 +18,7 @@ import { byTime, groupBy } from '@/shared/collections';
 import { isAmong, type Querying, type Reading } from '@/shared/services/database';
 import {
   dateOfStamp,
-  type DateRange,
+  type DateSpan,
   type Instant,
   instantOfStamp,
   type Stamp,
@@ -39,7 +39,7 @@ export async function readShownReminders(
 
 /** In SQL, the history of those dates. The plus keeps SQLite on the index of dates. */
 export const isShownHistory = (
-  range: DateRange,
+  range: DateSpan,
   zone: string,
   filter: CalendarFilter | null,
 ): SQL | undefined =>
@@ -64,7 +64,7 @@ type FinalRunRow = [
 
 async function readFinalRuns(
   { sql: database, moment }: Querying,
-  range: DateRange,
+  range: DateSpan,
   filter: CalendarFilter | null,
 ): Promise<Run[]> {
   // Beside a lone min(), SQLite takes the rowid from the row that has it. Only that row is read whole.
@@ -120,7 +120,7 @@ async function readFinalRuns(
 /** Rent days and the due dates of open debts. */
 export async function readLedgerItems(
   querying: Querying,
-  range: DateRange,
+  range: DateSpan,
   filter: CalendarFilter | null,
 ): Promise<LedgerItem[]> {
   const { moment } = querying;
@@ -146,7 +146,7 @@ const byDate = ({ first: one }: Run, { first: other }: Run): number =>
 /** Everything that was and will be due on those dates, folded into one item a reminder a day. */
 export async function readDays(
   reading: Reading,
-  range: DateRange,
+  range: DateSpan,
   filter: CalendarFilter | null,
 ): Promise<ItemsByDate> {
   const { moment } = reading;
@@ -175,7 +175,7 @@ export async function readDays(
 /** Every occurrence on those dates, of one reminder or of all, in order and none folded. */
 export async function readOccurrences(
   reading: Reading,
-  range: DateRange,
+  range: DateSpan,
   reminderId?: string,
 ): Promise<Occurrence[]> {
   const isWanted = (id: string): boolean => reminderId === undefined || id === reminderId;

@@ -4,7 +4,15 @@ import { View } from 'react-native';
 import { useToday, useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
 import { type DateKey, isDateKey, type MonthKey, monthOf, shiftMonth } from '@/shared/time';
-import { MonthChooser, MonthGrid, MonthStepper, openSheet, Span, Surface, Text } from '@/shared/ui';
+import {
+  MonthChooser,
+  MonthGrid,
+  MonthStepper,
+  raiseSheet,
+  Span,
+  Surface,
+  Text,
+} from '@/shared/ui';
 
 import type { ItemsByDate } from '../model';
 import { summariseMonth } from '../rules/month';
@@ -50,7 +58,7 @@ export function MonthCard({ wantedMonth, selected, days }: MonthCardProps): Reac
   const turnTo = (chosen: MonthKey): void =>
     choose(chosen === monthOf(today) ? today : `${chosen}-01`);
   const jump = async (): Promise<void> => {
-    const chosen = await openSheet<MonthKey>({
+    const chosen = await raiseSheet<MonthKey>({
       title: t('common.chooseMonthAndYear'),
       content: (close) => <MonthChooser value={wantedMonth} onChange={close} />,
     });

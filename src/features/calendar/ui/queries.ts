@@ -12,7 +12,7 @@ import { DEBTS_TOPIC } from '@/entities/debt';
 import { REMINDERS_TOPIC } from '@/entities/reminder';
 import { TENANTS_TOPIC } from '@/entities/tenant';
 import { CLOCK_TOPIC, useIsInView, useRuntime, useStored, useWording } from '@/shared/hooks';
-import { type DateKey, type DateRange, type MonthKey, shiftMonth } from '@/shared/time';
+import { type DateKey, type DateSpan, type MonthKey, shiftMonth } from '@/shared/time';
 
 import type { CalendarFilter, ItemsByDate } from '../model';
 import { gridDates } from '../rules/month';
@@ -31,7 +31,7 @@ const READ_AHEAD_AFTER_MS = 200;
 const keyOfFilter = (filter: CalendarFilter | null): string =>
   JSON.stringify(filter && [[...filter.reminderIds], [...filter.tenantIds], [...filter.debtIds]]);
 
-const keyOfGrid = (range: DateRange, filter: CalendarFilter | null): QueryKey => [
+const keyOfGrid = (range: DateSpan, filter: CalendarFilter | null): QueryKey => [
   'calendar-month',
   range,
   keyOfFilter(filter),

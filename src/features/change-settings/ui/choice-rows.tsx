@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useSetting, useWording } from '@/shared/hooks';
-import { dateOnWeekday, LANGUAGE_NAMES, LANGUAGES } from '@/shared/i18n';
+import { dateOnWeekday, NATIVE_NAMES, APP_LANGUAGES } from '@/shared/i18n';
 import type { Settings } from '@/shared/stores';
 import type { Tone } from '@/shared/theme';
 import type { Weekday } from '@/shared/time';
@@ -47,8 +47,8 @@ export function LanguageRow(): ReactElement {
       icon="language"
       tone="blue"
       label={t('settings.language')}
-      values={LANGUAGES}
-      describe={(language) => LANGUAGE_NAMES[language]}
+      values={APP_LANGUAGES}
+      describe={(language) => NATIVE_NAMES[language]}
     />
   );
 }

@@ -1,3 +1,3 @@
 export * from './choice-rows';
-export * from './currency-row';
+export * from './currency-choice';
 export * from './switches';

@@ -11,7 +11,7 @@ import {
   Chip,
   ChipGroup,
   FieldFrame,
-  openSheet,
+  raiseSheet,
   showToast,
   TextField,
   useTypedForm,
@@ -81,7 +81,7 @@ export function LeadDayChips({
     }
   };
   const addOwn = async (): Promise<void> => {
-    const days = await openSheet<number>({
+    const days = await raiseSheet<number>({
       title: t('editor.lead.label'),
       content: (close) => <OwnLeadForm most={most} onAdd={close} />,
     });

@@ -2,7 +2,7 @@ import { fieldRules } from '@/shared/forms';
 import { useRuntime, useWording } from '@/shared/hooks';
 import type { Writing } from '@/shared/services/database';
 import { endOfDay, type Instant, todayOf } from '@/shared/time';
-import { hapticTap, offerActions, openSheet, type Saving, showToast } from '@/shared/ui';
+import { hapticTap, offerActions, raiseSheet, type Saving, showToast } from '@/shared/ui';
 
 import { type FormEnding, FormSheet } from './form-sheet';
 import type { AnyFormPlan, LedgerForm } from './ledger-form';
@@ -37,7 +37,7 @@ export function useLedgerActions(): LedgerActions {
 
   const showSheet = (form: LedgerForm): Promise<FormEnding | undefined> => {
     const plan = planOf(form);
-    return openSheet<FormEnding>({
+    return raiseSheet<FormEnding>({
       title: plan.title,
       content: (close) => <FormSheet plan={plan} close={close} />,
     });

@@ -5,7 +5,15 @@ import { z } from 'zod';
 import { fieldRules } from '@/shared/forms';
 import { useRuntime, useWording } from '@/shared/hooks';
 import { messenger } from '@/shared/services/messenger/device';
-import { Bound, Button, MenuRow, openSheet, showToast, TextField, useTypedForm } from '@/shared/ui';
+import {
+  Bound,
+  Button,
+  MenuRow,
+  raiseSheet,
+  showToast,
+  TextField,
+  useTypedForm,
+} from '@/shared/ui';
 
 const LONGEST_FEEDBACK = 10_000;
 
@@ -62,7 +70,7 @@ export function FeedbackRow(): ReactElement {
       tone="accent"
       label={label}
       onPress={() =>
-        openSheet({ title: label, content: (close) => <FeedbackForm onDone={close} /> })
+        raiseSheet({ title: label, content: (close) => <FeedbackForm onDone={close} /> })
       }
     />
   );

@@ -3,7 +3,7 @@ import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
 import { type Category, IS_FINAL, isDueIn, occurrences, reminders } from '@/entities/reminder';
 import {
   clockChangesBetween,
-  type DateRange,
+  type DateSpan,
   DAY,
   endOfDay,
   HOUR,
@@ -19,7 +19,7 @@ export type FinalOutcome = (typeof FINAL_OUTCOMES)[number];
 
 /** A figure and the list behind it are read through the same filter, so they cannot disagree. */
 export interface HistoryFilter {
-  range: DateRange;
+  range: DateSpan;
   reminderId?: string;
   /** With `reminderId`: its steps from this one on, in place of all that is due in the range. */
   since?: Stamp;
@@ -39,7 +39,7 @@ const DUE_AS_IF_UTC = sql`unixepoch(${dueAt}) * 1000`;
 export const DOSE_TIME = sql<TimeOfDay>`substr(${scheduledAt}, 12, 5)`;
 
 /** `instantAt` in SQL, for wall-clock times in or next to the range. */
-function instantOfWall(wall: SQL, { from, to }: DateRange, zone: string): SQL {
+function instantOfWall(wall: SQL, { from, to }: DateSpan, zone: string): SQL {
   const start = startOfDay(from, zone) - DAY;
   const changes = clockChangesBetween(start, endOfDay(to, zone) + DAY, zone);
   const branches = changes.map(({ at, offset }) => {
@@ -51,11 +51,11 @@ function instantOfWall(wall: SQL, { from, to }: DateRange, zone: string): SQL {
   return sql`(${wall} - ${offset})`;
 }
 
-export const dueInstant = (range: DateRange, zone: string): SQL =>
+export const dueInstant = (range: DateSpan, zone: string): SQL =>
   sql`iif(${IS_FIXED}, ${DUE_AS_IF_UTC}, ${instantOfWall(DUE_AS_IF_UTC, range, zone)})`;
 
 /** Done more than an hour after a timed occurrence, or after the due day of any other. */
-export function isLate(range: DateRange, zone: string): SQL {
+export function isLate(range: DateSpan, zone: string): SQL {
   const nextMidnight = sql`unixepoch(${dueAt}, 'start of day', '+1 day') * 1000`;
   return sql`(${outcome} = 'done' and ${actedAt} is not null and iif(
     ${IS_FIXED} or ${reminders.kind} = 'medicine',

@@ -2,7 +2,7 @@ import { max, sql } from 'drizzle-orm';
 
 import { occurrences, reminders } from '@/entities/reminder';
 import type { Querying } from '@/shared/services/database';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
 import { matching } from './filter';
@@ -18,7 +18,7 @@ export interface PriceChange {
 /** Each reminder's last payment in the range, beside the one before it. */
 export function readPriceChanges(
   { sql: database, moment }: Querying,
-  range: DateRange,
+  range: DateSpan,
 ): Promise<PriceChange[]> {
   // Beside a lone max(), SQLite takes the other columns from the row that has it.
   const latest = database

@@ -3,7 +3,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { type Category, localDueDate, occurrences, reminders } from '@/entities/reminder';
 import { sumBy } from '@/shared/collections';
 import type { Querying } from '@/shared/services/database';
-import { type DateRange, datesIn, monthOf } from '@/shared/time';
+import { type DateSpan, datesIn, monthOf } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 
 import { splitByMonth } from '../periods';
@@ -16,7 +16,7 @@ export interface Tally extends Record<FinalOutcome, number> {
 }
 
 export interface DatedTally extends Tally {
-  range: DateRange;
+  range: DateSpan;
 }
 
 export interface CategoryTally extends Tally {

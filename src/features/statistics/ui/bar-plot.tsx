@@ -5,12 +5,12 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { sumBy } from '@/shared/collections';
 import { useWording } from '@/shared/hooks';
 import { isLatinScript, type Tone, useIsCramped, usePalette } from '@/shared/theme';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import { Text } from '@/shared/ui';
 
 export interface Bar {
   /** A day, a month or a part of one. */
-  range: DateRange;
+  range: DateSpan;
   /** One for each series, stacked from the bottom. */
   values: number[];
   /** Its values in words. */

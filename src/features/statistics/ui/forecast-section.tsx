@@ -6,7 +6,7 @@ import { openScreen } from '@/shared/navigation';
 import { Notice, Surface, WhenLoaded } from '@/shared/ui';
 
 import { amountOf, type Forecast, readForecast, type YearlyCost } from '../forecast';
-import { AmountChart } from './chart-card';
+import { AmountChart } from './graph-panel';
 import { FigureCard, FigureLine } from './figure-card';
 import { openListing } from './open-listing';
 import { useFigures } from './use-figures';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWording } from '@/shared/hooks';
 import { openScreen } from '@/shared/navigation';
 import type { Tone } from '@/shared/theme';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import { IconDisc, type IconName, Surface, Text, Touchable } from '@/shared/ui';
 
 import type { Insight } from '../insights';
@@ -12,7 +12,7 @@ import { describeShare, useRangeWords } from './words';
 
 interface InsightRowProps {
   insight: Insight;
-  range: DateRange;
+  range: DateSpan;
 }
 
 function useTelling({ insight, range }: InsightRowProps): {

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { REMINDERS_TOPIC } from '@/entities/reminder';
 import { CATEGORY_LOOKS, OUTCOME_LOOKS } from '@/entities/reminder/ui';
 import { useWording } from '@/shared/hooks';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import { Button, Caption, WhenLoaded } from '@/shared/ui';
 
 import { FINAL_OUTCOMES } from '../history/filter';
 import { countOf } from '../history/tallies';
 import { type Overview, type Patterns, readPatterns } from '../reports';
-import { ChartCard } from './chart-card';
+import { GraphPanel } from './graph-panel';
 import { FigureCard, FigureLine } from './figure-card';
 import { InsightRow } from './insight-row';
 import { MedicineCard } from './medicine-card';
@@ -29,7 +29,7 @@ export function OutcomeCharts({ overview }: { overview: Overview }): ReactElemen
   if (countOf(total) === 0) return null;
   return (
     <>
-      <ChartCard
+      <GraphPanel
         key={period.kind}
         title={t(period.kind === 'year' ? 'statistics.monthByMonth' : 'statistics.dayByDay')}
         unit="count"
@@ -108,7 +108,7 @@ function PatternCards({ range, insights, mostMissed, medicines }: Patterns): Rea
 }
 
 /** Insights, the most missed reminders, and each medicine. */
-export function PatternFigures({ range }: { range: DateRange }): ReactElement {
+export function PatternFigures({ range }: { range: DateSpan }): ReactElement {
   const query = useFigures({
     key: ['patterns', range],
     topics: [REMINDERS_TOPIC],

@@ -6,7 +6,7 @@ import { TENANTS_TOPIC } from '@/entities/tenant';
 import { VEHICLES_TOPIC } from '@/entities/vehicle';
 import { useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
-import type { DateRange } from '@/shared/time';
+import type { DateSpan } from '@/shared/time';
 import { Caption, chooseOne, Notice, WhenLoaded } from '@/shared/ui';
 
 import {
@@ -16,7 +16,7 @@ import {
   type RentFigures,
   type VehicleFigures,
 } from '../ledgers';
-import { AmountChart, ChartCard } from './chart-card';
+import { AmountChart, GraphPanel } from './graph-panel';
 import { FigureCard, FigureLine } from './figure-card';
 import { openListing } from './open-listing';
 import { useFigures } from './use-figures';
@@ -39,7 +39,7 @@ function VehicleCard({
   const { t, format } = useWording();
   const rangeWords = useRangeWords();
   const all = t('statistics.vehicles.all');
-  const open = (dates: DateRange): void => openListing({ of: 'expenses', range: dates, vehicleId });
+  const open = (dates: DateSpan): void => openListing({ of: 'expenses', range: dates, vehicleId });
   const choose = async (): Promise<void> => {
     const choices = vehicles.map(({ id, name, regNumber }) => ({
       value: id,
@@ -80,7 +80,7 @@ function RentCard({ range, totals, months }: RentFigures): ReactElement {
   const { t, format } = useWording();
   const rangeWords = useRangeWords();
   return (
-    <ChartCard
+    <GraphPanel
       title={t('statistics.rent.title')}
       unit="money"
       series={[
@@ -107,7 +107,7 @@ function RentCard({ range, totals, months }: RentFigures): ReactElement {
           onPress={() => openListing({ of: 'rent', range, figure })}
         />
       ))}
-    </ChartCard>
+    </GraphPanel>
   );
 }
 
@@ -127,7 +127,7 @@ function DebtCard({ totals }: { totals: DebtTotals }): ReactElement {
   );
 }
 
-export function LedgerFigures({ range }: { range: DateRange }): ReactElement {
+export function LedgerFigures({ range }: { range: DateSpan }): ReactElement {
   const { t } = useWording();
   const [vehicleId, setVehicleId] = useState<string>();
   const query = useFigures({

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { REMINDERS_TOPIC } from '@/entities/reminder';
 import { CATEGORY_LOOKS } from '@/entities/reminder/ui';
 import { useWording } from '@/shared/hooks';
-import { type DateRange, monthOf } from '@/shared/time';
+import { type DateSpan, monthOf } from '@/shared/time';
 import { Notice, type Tile, TileRow, WhenLoaded } from '@/shared/ui';
 
 import type { Tally } from '../history/tallies';
 import { type Overview, readPaidByMonth } from '../reports';
-import { AmountChart } from './chart-card';
+import { AmountChart } from './graph-panel';
 import { FigureCard } from './figure-card';
 import { openHistory } from './open-listing';
 import { ShareBar } from './share-bar';
@@ -50,7 +50,7 @@ export function PaidFigures({ overview }: { overview: Overview }): ReactElement 
     topics: [REMINDERS_TOPIC],
     load: ({ database }) => database.read((reading) => readPaidByMonth(reading, range)),
   });
-  const tileOf = (dates: DateRange, { paid }: Tally, tone: Tile['tone']): Tile => ({
+  const tileOf = (dates: DateSpan, { paid }: Tally, tone: Tile['tone']): Tile => ({
     caption: rangeWords(dates),
     figure: format.money(paid),
     tone,

@@ -1,7 +1,7 @@
 import { describeRepeat } from '@/entities/reminder';
 import { useToday, useWording } from '@/shared/hooks';
 import { dotted, type Wording } from '@/shared/i18n';
-import { type DateKey, type DateRange, daysBetween, monthOf } from '@/shared/time';
+import { type DateKey, type DateSpan, daysBetween, monthOf } from '@/shared/time';
 
 import type { YearlyCost } from '../forecast';
 import { FINAL_OUTCOMES } from '../history/filter';
@@ -12,7 +12,7 @@ import { wholeMonthsOf } from '../periods';
 const SHORT_RANGE_DAYS = 60;
 
 /** "2027", "January 2027", "Feb 2026 – Jan 2027", "Wed 6 Jan" or "3 Jan – 9 Jan". */
-function describeRange(range: DateRange, today: DateKey, { format }: Wording): string {
+function describeRange(range: DateSpan, today: DateKey, { format }: Wording): string {
   const { from, to } = range;
   if (from === to) return format.nearDate(from, today);
   const year = from.slice(0, 4);
@@ -34,7 +34,7 @@ function describeRange(range: DateRange, today: DateKey, { format }: Wording): s
   return `${first} – ${last}`;
 }
 
-export function useRangeWords(): (range: DateRange) => string {
+export function useRangeWords(): (range: DateSpan) => string {
   const wording = useWording();
   const today = useToday();
   return (range) => describeRange(range, today, wording);

@@ -7,7 +7,7 @@ import { readDate } from '@/shared/typed-input';
 import { IconButton } from '../basics/button';
 import { DatePicker } from '../calendar/date-picker';
 import { MonthChooser } from '../calendar/month-chooser';
-import { openSheet } from '../overlays/sheet-stack';
+import { raiseSheet } from '../overlays/sheet-stack';
 import type { FieldProps } from './field-frame';
 import { PickedField } from './picked-field';
 import { ReadField, type TextFieldProps } from './text-field';
@@ -18,7 +18,7 @@ export function DateField(props: TextFieldProps): ReactElement {
   const { label, value, onChange, hint } = props;
   const date = isDateKey(value) ? value : null;
   const pick = async (): Promise<void> => {
-    const picked = await openSheet<DateKey>({
+    const picked = await raiseSheet<DateKey>({
       title: label,
       content: (close) => <DatePicker value={date} onChange={close} />,
     });
@@ -60,7 +60,7 @@ export function MonthField({
   const today = useToday();
   const month = isMonthKey(value) ? value : null;
   const pick = async (): Promise<void> => {
-    const picked = await openSheet<MonthKey>({
+    const picked = await raiseSheet<MonthKey>({
       title: label,
       content: (close) => (
         <MonthChooser value={month ?? monthOf(today)} onChange={close} emptyLabel={emptyLabel} />

@@ -7,7 +7,7 @@ import { useScheme } from '@/shared/theme';
 import { isTimeOfDay, type TimeOfDay } from '@/shared/time';
 
 import { Button } from '../basics/button';
-import { openSheet } from '../overlays/sheet-stack';
+import { raiseSheet } from '../overlays/sheet-stack';
 import type { FieldProps } from './field-frame';
 import { PickedField } from './picked-field';
 
@@ -62,7 +62,7 @@ export function TimeField({
       });
       return;
     }
-    const picked = await openSheet<TimeOfDay>({
+    const picked = await raiseSheet<TimeOfDay>({
       title: label,
       content: (close) => <TimeWheels initial={time} onPick={close} />,
     });

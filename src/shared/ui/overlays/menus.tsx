@@ -3,7 +3,7 @@ import type { Tone } from '@/shared/theme';
 import type { IconName } from '../basics/icon';
 import type { Choice } from '../basics/pill-switch';
 import { MenuGroup, MenuRow, RadioRow } from '../cards/menu';
-import { openSheet } from './sheet-stack';
+import { raiseSheet } from './sheet-stack';
 
 export interface SheetAction {
   icon: IconName;
@@ -17,7 +17,7 @@ export async function offerActions(
   title: string,
   actions: (SheetAction | false | null)[],
 ): Promise<void> {
-  const chosen = await openSheet<SheetAction>({
+  const chosen = await raiseSheet<SheetAction>({
     title,
     content: (close) => (
       <MenuGroup>
@@ -46,7 +46,7 @@ export const chooseOne = <Value,>(
   choices: readonly (Choice<Value> & { detail?: string; icon?: IconName; tone?: Tone })[],
   current?: Value,
 ): Promise<Value | undefined> =>
-  openSheet<Value>({
+  raiseSheet<Value>({
     title,
     content: (close) => (
       <MenuGroup radioLabel={title}>

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 export interface SheetRequest<Result> {
   title: string;
-  /** `close` ends the sheet without a question, and gives `openSheet` its result. */
+  /** `close` ends the sheet without a question, and gives `raiseSheet` its result. */
   content(close: (result?: Result) => void): ReactNode;
 }
 
@@ -28,7 +28,7 @@ export const SheetContext = createContext<{ setHasUnsavedInput(value: boolean): 
 let lastId = 0;
 
 /** Shows a bottom sheet over any that are open. It resolves to undefined where it is dismissed. */
-export function openSheet<Result = void>({
+export function raiseSheet<Result = void>({
   title,
   content,
 }: SheetRequest<Result>): Promise<Result | undefined> {

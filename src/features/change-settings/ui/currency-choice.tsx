@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useWording } from '@/shared/hooks';
 import { dotted } from '@/shared/i18n';
-import { MenuGroup, MenuRow, openSheet, RadioRow, Text, TextField, useSaving } from '@/shared/ui';
+import { MenuGroup, MenuRow, raiseSheet, RadioRow, Text, TextField, useSaving } from '@/shared/ui';
 
 import { currenciesIn, findCurrencies } from '../currencies';
 
@@ -39,12 +39,12 @@ function CurrencyChooser({ onChoose }: { onChoose(code: string): void }): ReactE
   );
 }
 
-export function CurrencyRow(): ReactElement {
+export function CurrencyChoice(): ReactElement {
   const { t, format } = useWording();
   const { saveSettings } = useSaving();
   const label = t('settings.currency.label');
   const choose = async (): Promise<void> => {
-    const currency = await openSheet<string>({
+    const currency = await raiseSheet<string>({
       title: label,
       content: (close) => <CurrencyChooser onChoose={close} />,
     });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useWording } from '@/shared/hooks';
 import { useIsCramped } from '@/shared/theme';
-import type { DateKey, DateRange } from '@/shared/time';
+import type { DateKey, DateSpan } from '@/shared/time';
 import type { Amount } from '@/shared/typed-input';
 import { IconButton, Text } from '@/shared/ui';
 
@@ -12,12 +12,12 @@ import { FigureCard, FigureLine } from './figure-card';
 import { ToneDot } from './share-bar';
 import { useRangeWords } from './words';
 
-interface ChartCardProps {
+interface GraphPanelProps {
   title: string;
   bars: Bar[];
   series: Series[];
   unit: 'count' | 'money';
-  onOpen(range: DateRange): void;
+  onOpen(range: DateSpan): void;
   /** Shown under the chart. */
   children?: ReactNode;
 }
@@ -38,14 +38,14 @@ function Legend({ series }: { series: Series[] }): ReactElement {
 }
 
 /** Touching a bar shows its values, and touching it or them again lists its entries. */
-export function ChartCard({
+export function GraphPanel({
   title,
   bars,
   series,
   unit,
   onOpen,
   children,
-}: ChartCardProps): ReactElement {
+}: GraphPanelProps): ReactElement {
   const { t } = useWording();
   const rangeWords = useRangeWords();
   const isCramped = useIsCramped();
@@ -139,15 +139,15 @@ export function ChartCard({
   );
 }
 
-interface AmountChartProps extends Pick<ChartCardProps, 'title' | 'onOpen' | 'children'> {
-  months: { range: DateRange; amount: Amount }[];
+interface AmountChartProps extends Pick<GraphPanelProps, 'title' | 'onOpen' | 'children'> {
+  months: { range: DateSpan; amount: Amount }[];
   tone: Series['tone'];
 }
 
 export function AmountChart({ months, tone, ...card }: AmountChartProps): ReactElement {
   const { format } = useWording();
   return (
-    <ChartCard
+    <GraphPanel
       {...card}
       unit="money"
       series={[{ label: card.title, tone }]}
